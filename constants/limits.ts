@@ -1,0 +1,10 @@
+export const MAX_FOLDER_DEPTH = 3;
+export const MAX_FRAME_COUNT = 30;
+export const MAX_BOARD_OBJECT_COUNT = 60;
+export const MIN_FRAME_DURATION_MS = 300;
+export const MAX_FRAME_DURATION_MS = 5000;
+export const MAX_BOARD_TEXT_LENGTH = 400_000;
+export const MAX_NOTES_LENGTH = 5000;
+export const MAX_SQUAD_SIZE = 100;
+export const TRASH_RETENTION_DAYS = 30;
+export const FREE_PLAN_LIMITS = { tactics: 10, teams: 1 } as const;

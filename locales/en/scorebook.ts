@@ -1,0 +1,1 @@
+export const scorebook = {} as const;

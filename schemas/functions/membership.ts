@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+import { recordIdSchema } from '../primitives';
+
+export const membershipContracts = {
+  registerTeam: {
+    input: z.object({ workspaceId: recordIdSchema, teamId: recordIdSchema }),
+    output: z.object({}),
+  },
+};

@@ -1,0 +1,70 @@
+import { z } from 'zod';
+
+import {
+  calendarDateSchema,
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  emailSchema,
+  hexColorSchema,
+  notesSchema,
+  recordIdSchema,
+  timestampSchema,
+  userIdSchema,
+} from './primitives';
+
+export const matchFormatSchema = z.object({
+  playersPerSide: z.int().min(3).max(11),
+  periodCount: z.int().min(1).max(4),
+  periodMinutes: z.int().min(5).max(60),
+});
+export type MatchFormat = z.infer<typeof matchFormatSchema>;
+
+export const teamFieldsSchema = z.object({
+  /** Equals the record's id, so that rules and queries treat all team records alike. */
+  teamId: recordIdSchema,
+  name: createRequiredTextSchema(80),
+  ageGroup: createOptionalTextSchema(30),
+  level: createOptionalTextSchema(40),
+  kitColor: hexColorSchema,
+  ...matchFormatSchema.shape,
+});
+
+export const playerFieldsSchema = z.object({
+  teamId: recordIdSchema,
+  firstName: createOptionalTextSchema(80),
+  lastName: createOptionalTextSchema(80),
+  number: z.int().min(0).max(99).nullable(),
+  position: createOptionalTextSchema(40),
+  archivedAt: timestampSchema.nullable(),
+});
+
+/** Holds what scorers may not read. The record's id equals its player's id. */
+export const playerDetailsFieldsSchema = z.object({
+  teamId: recordIdSchema,
+  birthDate: calendarDateSchema.nullable(),
+});
+
+export const contactFieldsSchema = z.object({
+  teamId: recordIdSchema,
+  playerId: recordIdSchema,
+  name: createRequiredTextSchema(80),
+  relation: createOptionalTextSchema(40),
+  email: emailSchema.nullable(),
+  phone: createRequiredTextSchema(30).nullable(),
+  invitedAt: timestampSchema.nullable(),
+});
+
+export const REPORT_TYPES = ['match', 'training', 'season', 'general'] as const;
+export type ReportType = (typeof REPORT_TYPES)[number];
+
+export const reportFieldsSchema = z.object({
+  teamId: recordIdSchema,
+  playerId: recordIdSchema,
+  type: z.enum(REPORT_TYPES),
+  date: calendarDateSchema,
+  evaluation: z.int().min(1).max(5),
+  text: notesSchema,
+  authorId: userIdSchema,
+  authorName: createRequiredTextSchema(80),
+  conflictOf: recordIdSchema.nullable(),
+});
