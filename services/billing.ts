@@ -1,0 +1,3 @@
+export type Billing = {
+  getStatus(): Promise<unknown>;
+};
