@@ -1,0 +1,5 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { RootRoutes } from './routes';
+
+export const LINKING: LinkingOptions<RootRoutes> | undefined = undefined;

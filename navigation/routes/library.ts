@@ -1,0 +1,5 @@
+import type { ScreenMap } from '../ScreenMap';
+
+export type LibraryRoutes = { Trash: undefined };
+
+export const libraryScreens: Partial<ScreenMap<LibraryRoutes>> = {};

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TabHeader } from '../../components/ui/ScreenHeader';
+import { ScreenLayout } from '../../components/ui/ScreenLayout';
+
+export function LibraryScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScreenLayout header={<TabHeader title={t('common.tabs.Library')} />}>{null}</ScreenLayout>
+  );
+}

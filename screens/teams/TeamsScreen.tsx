@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TabHeader } from '../../components/ui/ScreenHeader';
+import { ScreenLayout } from '../../components/ui/ScreenLayout';
+
+export function TeamsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <ScreenLayout header={<TabHeader title={t('common.tabs.Teams')} />}>{null}</ScreenLayout>;
+}
