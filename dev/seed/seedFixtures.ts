@@ -1,0 +1,108 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { addWeeks } from 'date-fns/addWeeks';
+import { nextSaturday } from 'date-fns/nextSaturday';
+import { range } from 'es-toolkit/math';
+import { set } from 'date-fns/set';
+
+import type { Team } from '../../schemas/collections';
+import type { AppStore } from '../../state/AppState';
+import type { RecordTransaction } from '../../state/records/RecordTransaction';
+import { writeRecords } from '../../state/records/writeRecords';
+import { MATCH_IDS, TACTIC_IDS, U16_TEAM_ID } from './seedIds';
+
+const OPPONENTS = [
+  'Northgate United',
+  'Hillcrest Rovers',
+  'St Anne’s',
+  'Westfield Town',
+  'Kingsmead Athletic',
+  'Harbour Lights',
+  'Oak Park',
+];
+const FIRST_WEEK_OFFSET = -14;
+const LAST_WEEK_OFFSET = 5;
+
+function getMatchId(prefix: 'u16' | 'u10', weekOffset: number): string {
+  if (weekOffset === 0) return MATCH_IDS[`${prefix}Next`];
+  return weekOffset === -1
+    ? MATCH_IDS[`${prefix}Last`]
+    : `${prefix}-match-${weekOffset - FIRST_WEEK_OFFSET}`;
+}
+
+function createFixture(
+  transaction: RecordTransaction,
+  team: Team,
+  saturday: Date,
+  weekOffset: number,
+  season: string,
+): void {
+  const { teamId, playersPerSide, periodCount, periodMinutes } = team;
+  const isU16 = teamId === U16_TEAM_ID;
+  const prefix = isU16 ? 'u16' : 'u10';
+  const id = getMatchId(prefix, weekOffset);
+  const weekIndex = weekOffset - FIRST_WEEK_OFFSET;
+  const start = set(saturday, {
+    hours: isU16 ? 10 : 9,
+    minutes: isU16 ? 30 : 0,
+    seconds: 0,
+    milliseconds: 0,
+  });
+  const isHome = weekIndex % 2 === 1;
+  const squad = range(1, isU16 ? 17 : 11).map((number) => `${prefix}-${number}`);
+  const hasLineup = weekOffset <= 0;
+  transaction.create(
+    'events',
+    {
+      teamId,
+      kind: 'match',
+      title: '',
+      start: start.getTime(),
+      end: addMinutes(start, periodCount * periodMinutes + 15).getTime(),
+      meetingTime: addMinutes(start, -45).getTime(),
+      isAllDay: false,
+      location: isHome ? 'Riverside Park' : 'Mill Lane, pitch 2',
+      notes: '',
+      isCancelled: false,
+      seriesId: null,
+      importUid: null,
+    },
+    id,
+  );
+  transaction.create(
+    'matches',
+    {
+      teamId,
+      opponent: OPPONENTS[weekIndex % OPPONENTS.length] ?? '',
+      competition: weekIndex % 5 === 4 && weekOffset !== 0 ? 'County Cup' : 'League',
+      season,
+      homeAway: isHome ? 'home' : 'away',
+      playersPerSide,
+      periodCount,
+      periodMinutes,
+      formationTacticId: hasLineup ? TACTIC_IDS[isU16 ? 'formation11v11' : 'formation7v7'] : null,
+      lineup: hasLineup ? squad.slice(0, playersPerSide) : [],
+      positionIdByPlayerId: {},
+      goalkeeperId: hasLineup ? `${prefix}-1` : null,
+      bench: hasLineup ? squad.slice(playersPerSide) : [],
+      planNotes: '',
+      planTacticIds: [],
+      reviewNotes: '',
+      reviewTacticIds: [],
+    },
+    id,
+  );
+}
+
+/** Gives each team a match every Saturday, from 14 weeks ago to 6 weeks ahead. */
+export function seedFixtures(store: AppStore): void {
+  const saturday = nextSaturday(store.services.clock.getTime());
+  const startYear = addWeeks(saturday, -26).getFullYear();
+  const season = `${startYear}/${String(startYear + 1).slice(2)}`;
+  writeRecords(store, (transaction) => {
+    for (const team of store.getState().records.teams.values()) {
+      for (const weekOffset of range(FIRST_WEEK_OFFSET, LAST_WEEK_OFFSET + 1)) {
+        createFixture(transaction, team, addWeeks(saturday, weekOffset), weekOffset, season);
+      }
+    }
+  });
+}

@@ -1,0 +1,26 @@
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
+import type { ReactElement } from 'react';
+
+import { TextField } from '../../components/ui/TextField';
+import type { DateInput, DatePickerProps } from '../../services/dateInput';
+
+const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+
+function TextDatePicker({ mode, value, onChange }: DatePickerProps): ReactElement {
+  const handleChangeText = (text: string): void => {
+    const date = parse(text, PATTERNS[mode], value);
+    if (isValid(date)) onChange(date);
+  };
+  return (
+    <TextField
+      testID="date-input"
+      label={PATTERNS[mode].toUpperCase()}
+      defaultValue={format(value, PATTERNS[mode])}
+      onChangeText={handleChangeText}
+    />
+  );
+}
+
+export const textDateInput: DateInput = { presentation: 'inline', Picker: TextDatePicker };

@@ -1,0 +1,6 @@
+import type { Account } from '../../schemas/account';
+import type { RemoteStore } from '../../services/remoteStore';
+
+export function createMemoryRemoteStore(_account: Account | null): RemoteStore {
+  return { getDocument: async () => null };
+}
