@@ -12,10 +12,20 @@ import {
   userIdSchema,
 } from './primitives';
 
+export const MATCH_FORMAT_RANGES = {
+  playersPerSide: { min: 3, max: 11 },
+  periodCount: { min: 1, max: 4 },
+  periodMinutes: { min: 5, max: 60 },
+} as const;
+
+function createRangeSchema({ min, max }: { min: number; max: number }): z.ZodInt {
+  return z.int().min(min).max(max);
+}
+
 export const matchFormatSchema = z.object({
-  playersPerSide: z.int().min(3).max(11),
-  periodCount: z.int().min(1).max(4),
-  periodMinutes: z.int().min(5).max(60),
+  playersPerSide: createRangeSchema(MATCH_FORMAT_RANGES.playersPerSide),
+  periodCount: createRangeSchema(MATCH_FORMAT_RANGES.periodCount),
+  periodMinutes: createRangeSchema(MATCH_FORMAT_RANGES.periodMinutes),
 });
 export type MatchFormat = z.infer<typeof matchFormatSchema>;
 
