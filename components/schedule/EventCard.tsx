@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RADIUS, SPACING } from '../../constants/theme';
+import { getEventTitle, getShortTeamName } from '../../domain/schedule/eventText';
+import type { ScheduleEntry } from '../../domain/schedule/scheduleEntries';
+import { useAppState } from '../../hooks/useAppStore';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { createStylesHook } from '../../hooks/useTheme';
+import type { MatchSummary } from '../../schemas/matchSummary';
+import { selectEventSessions } from '../../state/sessions/sessionSelectors';
+import { selectTeams } from '../../state/teams/teamSelectors';
+import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
+import { MatchActions } from './MatchActions';
+
+const RESULT_COLORS = { win: 'successText', draw: 'textSecondary', loss: 'dangerText' } as const;
+
+function MatchScore({ summary }: { readonly summary: MatchSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { status, goalsFor, goalsAgainst } = summary;
+  const decidedResult = goalsFor > goalsAgainst ? 'win' : 'loss';
+  const result = goalsFor === goalsAgainst ? 'draw' : decidedResult;
+  return (
+    <View>
+      <AppText variant="number" isCentered>
+        {t('schedule.card.score', { goalsFor, goalsAgainst })}
+      </AppText>
+      <AppText
+        variant="secondaryStrong"
+        isCentered
+        color={status === 'live' ? 'accentText' : RESULT_COLORS[result]}
+      >
+        {t(status === 'live' ? 'schedule.card.live' : `schedule.card.results.${result}`)}
+      </AppText>
+    </View>
+  );
+}
+
+type EventCardProps = ScheduleEntry & { readonly hasMatchActions: boolean };
+
+export const EventCard = memo(function EventCard({
+  event,
+  match,
+  team,
+  hasMatchActions,
+}: EventCardProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatTime } = useDateFormatter();
+  const teamName = useAppState((state) => getShortTeamName(team, selectTeams(state)));
+  const summary = useAppState((state) => state.matchSummaries.get(event.id));
+  const sessionTitle = useAppState((state) => selectEventSessions(state, event.id)[0]?.title);
+  const { isAllDay, isCancelled } = event;
+  const details = [match ? match.competition : sessionTitle, event.location].filter(Boolean);
+  const endText = isAllDay ? '' : formatTime(event.end);
+  const timeCaption = match ? t(`common.venues.${match.homeAway}`) : endText;
+  const textColor = isCancelled ? 'textSecondary' : 'textPrimary';
+  return (
+    <View style={styles.card}>
+      <Touchable
+        style={styles.summary}
+        onPress={() =>
+          match
+            ? navigation.navigate('MatchDetail', { matchId: match.id })
+            : navigation.navigate('EventDetail', { eventId: event.id })
+        }
+      >
+        <View style={styles.time}>
+          <AppText variant="number" color={textColor} style={styles.startTime}>
+            {isAllDay ? t('schedule.allDay') : formatTime(event.start)}
+          </AppText>
+          {timeCaption !== '' && <AppText variant="secondary">{timeCaption}</AppText>}
+        </View>
+        <View style={[styles.bar, styles[isCancelled ? 'cancelled' : event.kind]]} />
+        <View style={styles.text}>
+          <AppText
+            variant="row"
+            color={textColor}
+            numberOfLines={2}
+            style={isCancelled && styles.cancelledTitle}
+          >
+            {getEventTitle(t, event, match, teamName)}
+          </AppText>
+          {isCancelled && (
+            <AppText variant="secondaryStrong" color="dangerText">
+              {t('schedule.cancelled')}
+            </AppText>
+          )}
+          {!isCancelled && details.length > 0 && (
+            <AppText variant="secondary" numberOfLines={2}>
+              {details.join(' · ')}
+            </AppText>
+          )}
+        </View>
+        {summary && summary.status !== 'scheduled' && <MatchScore summary={summary} />}
+      </Touchable>
+      {match && hasMatchActions && !isCancelled && <MatchActions match={match} />}
+    </View>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  time: { minWidth: 52, alignItems: 'center' },
+  startTime: { fontSize: 25, lineHeight: 29 },
+  bar: { width: 3, alignSelf: 'stretch', minHeight: 40, borderRadius: 2 },
+  match: { backgroundColor: colors.primary },
+  training: { backgroundColor: colors.chartStrong },
+  cancelled: { backgroundColor: colors.divider },
+  text: { flex: 1, gap: 2 },
+  cancelledTitle: { textDecorationLine: 'line-through' },
+}));

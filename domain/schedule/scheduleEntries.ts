@@ -1,0 +1,46 @@
+import { addDays } from 'date-fns/addDays';
+
+import type { Match, ScheduleEvent, Team } from '../../schemas/collections';
+import { toLocalDate } from '../dates/calendarDates';
+
+/** An event joined to its team and, for a match, to its match record. */
+export type ScheduleEntry = {
+  readonly event: ScheduleEvent;
+  readonly match: Match | null;
+  readonly team: Team;
+};
+
+export type SchedulePeriod = 'upcoming' | 'past';
+
+/** Returns the entries that overlap the timestamps from rangeStart up to, but excluding, rangeEnd. */
+export function filterEntriesInRange(
+  entries: readonly ScheduleEntry[],
+  rangeStart: number,
+  rangeEnd: number,
+): ScheduleEntry[] {
+  // A timed event belongs to the day on which it starts, even when it ends after midnight.
+  return entries.filter(
+    ({ event }) =>
+      event.start < rangeEnd && (event.isAllDay ? event.end : event.start) >= rangeStart,
+  );
+}
+
+export function filterEntriesOnDate(
+  entries: readonly ScheduleEntry[],
+  calendarDate: string,
+): ScheduleEntry[] {
+  const dayStart = toLocalDate(calendarDate);
+  return filterEntriesInRange(entries, dayStart.getTime(), addDays(dayStart, 1).getTime());
+}
+
+/** `entries` is in start order. Upcoming includes all of `today`; past is newest first. */
+export function filterEntriesInPeriod(
+  entries: readonly ScheduleEntry[],
+  period: SchedulePeriod,
+  today: string,
+): ScheduleEntry[] {
+  const todayStart = toLocalDate(today).getTime();
+  return period === 'upcoming'
+    ? filterEntriesInRange(entries, todayStart, Infinity)
+    : filterEntriesInRange(entries, -Infinity, todayStart).reverse();
+}
