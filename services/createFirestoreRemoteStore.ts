@@ -38,7 +38,7 @@ const FAILURE_BY_CODE: Partial<Record<FirestoreErrorCode, RemoteFailure>> = {
 };
 
 /** Adds the timeout that the lite SDK lacks, and converts its errors. */
-function sendRequest<Result>(request: () => Promise<Result>): Promise<Result> {
+export function sendRequest<Result>(request: () => Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
       () => reject(new RemoteStoreError('timeout', `No response in ${REQUEST_TIMEOUT_MS} ms`)),
