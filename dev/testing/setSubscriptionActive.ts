@@ -1,7 +1,14 @@
-import type { AppStore } from '../../state/AppState';
+import { millisecondsInDay } from 'date-fns/constants';
 
-/** Gives the signed-in user an active plan on this device, or takes it away. */
-export async function setSubscriptionActive(store: AppStore, active: boolean): Promise<void> {
+import type { AppStore } from '../../state/AppState';
+import { saveEntitlement } from '../../state/subscription/subscriptionCache';
+
+/** Caches an active or absent plan for the signed-in user on this device, without the server. */
+export function setSubscriptionActive(store: AppStore, active: boolean): Promise<void> {
   const userId = store.getState().account?.user.id ?? '';
-  store.setState({ subscription: { entitlement: { userId, active, expiresAt: null } } });
+  return saveEntitlement(store, {
+    userId,
+    active,
+    expiresAt: active ? store.services.clock.getTime() + 365 * millisecondsInDay : null,
+  });
 }

@@ -1,1 +1,62 @@
-export const subscription = {} as const;
+export const subscription = {
+  title: 'Subscription',
+  planName: 'Rondobook Pro',
+  headline: {
+    offer: 'Room for every idea',
+    tactics: 'Your free library is full',
+    teams: 'Coach more than one team',
+    active: 'You have full access',
+  },
+  description: {
+    offer: 'The free plan holds {{tactics}} tactics and {{teams}} team. Pro has no limits.',
+    tactics: 'The free plan holds {{tactics}} tactics. Go Pro, or delete one to make room.',
+    teams: 'The free plan holds {{teams}} team. Go Pro to add as many as you coach.',
+  },
+  paidUntil: 'Paid until {{date}}',
+  expired: 'Your subscription has ended. Everything you made is still here to use and edit.',
+  benefits: {
+    tactics: 'Unlimited tactics and drills',
+    teams: 'Unlimited teams, season after season',
+    data: 'What you made stays yours if you cancel',
+  },
+  usage: { tactics: 'Tactics', teams: 'Teams', count: '{{used}} of {{limit}} free' },
+  periods: {
+    day_one: 'Daily',
+    day_other: 'Every {{count}} days',
+    week_one: 'Weekly',
+    week_other: 'Every {{count}} weeks',
+    month_one: 'Monthly',
+    month_other: 'Every {{count}} months',
+    year_one: 'Yearly',
+    year_other: 'Every {{count}} years',
+  },
+  prices: {
+    day_one: '{{price}} a day',
+    day_other: '{{price}} every {{count}} days',
+    week_one: '{{price}} a week',
+    week_other: '{{price}} every {{count}} weeks',
+    month_one: '{{price}} a month',
+    month_other: '{{price}} every {{count}} months',
+    year_one: '{{price}} a year',
+    year_other: '{{price}} every {{count}} years',
+  },
+  subscribe: 'Subscribe for {{price}}',
+  renewalTerms: 'Renews automatically at this price until you cancel in your app store.',
+  restore: 'Restore purchase',
+  manage: 'Manage subscription',
+  terms: 'Terms',
+  privacy: 'Privacy',
+  offline: 'Connect to see prices and subscribe.',
+  pending: 'Your payment is waiting for approval. Pro starts as soon as the store confirms it.',
+  activated: 'Rondobook Pro is active.',
+  noActivePurchase: 'The store has no active subscription for you.',
+  errors: {
+    refused: 'The store didn’t take the payment. Check your payment method and try again.',
+    storeUnavailable: 'The store isn’t answering. Please try again.',
+    verificationUnavailable:
+      'The store can’t confirm your purchase just now. Rondobook will keep trying.',
+    invalidPurchase: 'The store doesn’t know this purchase as a Rondobook subscription.',
+    otherAccount:
+      'This purchase belongs to another Rondobook account. Sign in with that one to use it.',
+  },
+} as const;

@@ -1,5 +1,13 @@
-import type { Entitlement } from '../../schemas/entitlement';
+import type { SubscriptionCache } from '../../schemas/entitlement';
 
-export type SubscriptionState = { readonly entitlement: Entitlement | null };
+export type SubscriptionState = SubscriptionCache & {
+  /** The user whose cache this is, or null until it has been read. */
+  readonly userId: string | null;
+};
 
-export const INITIAL_SUBSCRIPTION_STATE: SubscriptionState = { entitlement: null };
+export const INITIAL_SUBSCRIPTION_STATE: SubscriptionState = {
+  userId: null,
+  entitlement: null,
+  checkedAt: null,
+  usageByWorkspaceId: {},
+};

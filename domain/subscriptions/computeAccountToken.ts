@@ -1,0 +1,8 @@
+import { sha256 } from '@noble/hashes/sha2';
+import { bytesToHex } from '@noble/hashes/utils';
+
+/** Returns the token that ties a store purchase to userId. The App Store requires a UUID. */
+export function computeAccountToken(userId: string): string {
+  const digest = bytesToHex(sha256(`account-token:${userId}`));
+  return digest.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*$/, '$1-$2-4$3-8$4-$5');
+}
