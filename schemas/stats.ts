@@ -36,7 +36,7 @@ export const statFieldsSchema = z.object({
   /** Counts from 1. Null, like elapsedSeconds, for a result entered afterwards. */
   period: z.int().min(1).max(9).nullable(),
   elapsedSeconds: z.int().min(0).max(MAX_ELAPSED_SECONDS).nullable(),
-  /** Wall time of the tap. */
+  /** Wall time of the tap, raised above that of every stat that its device had seen. */
   recordedAt: timestampSchema,
   playerId: recordIdSchema.nullable(),
   assistPlayerId: recordIdSchema.nullable(),
@@ -45,7 +45,7 @@ export const statFieldsSchema = z.object({
   isScored: z.boolean(),
   /** Shared by stats that one undo removes together. */
   groupId: recordIdSchema.nullable(),
-  /** The starters, their substitutes and the goalkeeper, on the first periodStart only. */
+  /** The starters, their substitutes and the goalkeeper, on the first periodStart or a result's matchEnd. */
   lineup: z.array(recordIdSchema).max(11).nullable(),
   bench: z.array(recordIdSchema).max(MAX_SQUAD_SIZE).nullable(),
   goalkeeperId: recordIdSchema.nullable(),

@@ -1,15 +1,24 @@
+import { mapValues } from 'es-toolkit/object';
+
 import type { MatchStat } from '../../schemas/collections';
 import type { MatchSummary } from '../../schemas/matchSummary';
+import { getMatchStatistics, getMatchStatus, getStarters } from './matchLog';
+import { omitZeroStatistics } from './playerStatistics';
 
-/** Computes what lists show of a match. `stats` holds its undeleted stats in any order. */
+/** Computes what lists and season stats need. `stats` holds the undeleted stats in any order. */
 export function summarizeMatch(stats: readonly MatchStat[]): MatchSummary {
-  const countStats = (type: MatchStat['type']): number =>
-    stats.filter((stat) => stat.type === type).length;
-  const isFinal = countStats('matchEnd') > countStats('matchReopen');
-  const openStatus = stats.length > 0 ? 'live' : 'scheduled';
+  const statistics = getMatchStatistics(stats);
   return {
-    status: isFinal ? 'final' : openStatus,
-    goalsFor: countStats('goal'),
-    goalsAgainst: countStats('goalAgainst'),
+    version: 1,
+    status: getMatchStatus(stats),
+    goalsFor: statistics.goalsFor,
+    goalsAgainst: statistics.goalsAgainst,
+    shootout: statistics.shootout,
+    hasMinutes: statistics.periodDurations.length > 0,
+    durationSeconds: statistics.durationSeconds,
+    starterIds: getStarters(stats).lineup,
+    substituteIds: [...statistics.pitch.substituteIds],
+    totals: omitZeroStatistics(statistics.totals),
+    statisticsByPlayerId: mapValues(statistics.statisticsByPlayerId, omitZeroStatistics),
   };
 }
