@@ -1,19 +1,38 @@
 import { z } from 'zod';
 
+import { INVITE_CODE_LENGTH, MIN_PASSWORD_LENGTH, SIGN_IN_CODE_LENGTH } from '../constants/account';
 import {
   createRequiredTextSchema,
+  emailSchema,
   recordIdSchema,
   timestampSchema,
   userIdSchema,
 } from './primitives';
 
+/** From most to least access. */
 export const ROLES = ['admin', 'coach', 'scorer'] as const;
 export type Role = (typeof ROLES)[number];
+
+export const displayNameSchema = createRequiredTextSchema(80);
+/** Firebase Authentication treats addresses as case-insensitive. */
+export const accountEmailSchema = z.string().toLowerCase().pipe(emailSchema);
+export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(256);
+
+/** Accepts a code as people type or paste it: in any case, with spaces or dashes. */
+function createCodeSchema(length: number, messageKey: string): z.ZodString {
+  return z
+    .string()
+    .overwrite((text) => text.toUpperCase().replace(/[^0-9A-Z]/g, ''))
+    .refine((code) => code.length === length, { params: { messageKey } });
+}
+
+export const signInCodeSchema = createCodeSchema(SIGN_IN_CODE_LENGTH, 'auth.errors.codeFormat');
+export const inviteCodeSchema = createCodeSchema(INVITE_CODE_LENGTH, 'club.errors.codeFormat');
 
 export const userSchema = z.object({
   id: userIdSchema,
   email: z.string(),
-  displayName: createRequiredTextSchema(80),
+  displayName: displayNameSchema,
 });
 export type User = z.infer<typeof userSchema>;
 
@@ -31,7 +50,7 @@ export type Workspace = z.infer<typeof workspaceSchema>;
 export const memberSchema = z.object({
   workspaceId: recordIdSchema,
   userId: userIdSchema,
-  displayName: createRequiredTextSchema(80),
+  displayName: displayNameSchema,
   email: z.string(),
   role: z.enum(ROLES),
   teamIds: z.array(recordIdSchema),

@@ -1,3 +1,5 @@
+import { Mutex } from 'es-toolkit/promise';
+
 import { clearActiveAccount, writeActiveAccount } from '../../repositories/accountRepository';
 import { RecordRepository } from '../../repositories/records/RecordRepository';
 import { EMPTY_SNAPSHOT } from '../../repositories/records/workspaceSnapshot';
@@ -34,11 +36,11 @@ export async function applyAccount(store: AppStore, account: Account | null): Pr
     store.setState({ account });
     return;
   }
-  // Rejects while edits exist only in memory, so that closing the workspace cannot lose them.
-  await current?.repository.flush();
   const opened = account?.activeWorkspaceId
     ? await openWorkspace(store, account.user.id, account.activeWorkspaceId)
     : null;
+  // Rejects while edits exist only in memory, so that closing the workspace cannot lose them.
+  await current?.repository.flush();
   store.setState({
     ...(opened?.repository.snapshot ?? EMPTY_SNAPSHOT),
     account,
@@ -46,19 +48,42 @@ export async function applyAccount(store: AppStore, account: Account | null): Pr
   });
 }
 
-/** Applies `account` and caches it for the next launch. Null signs out and keeps stored records. */
-export async function saveAccount(store: AppStore, account: Account | null): Promise<void> {
-  await applyAccount(store, account);
-  const { storage } = store.services;
-  await (account ? writeActiveAccount(storage, account) : clearActiveAccount(storage));
+const mutexesByStore = new WeakMap<AppStore, Mutex>();
+
+/**
+ * Applies the result of `update` and caches it for the next launch. Updates run one at a time, so
+ * each sees the result of the one before. Null signs out and keeps stored records.
+ */
+export async function updateAccount(
+  store: AppStore,
+  update: (account: Account | null) => Account | null,
+): Promise<void> {
+  const mutex = mutexesByStore.get(store) ?? new Mutex();
+  mutexesByStore.set(store, mutex);
+  await mutex.acquire();
+  try {
+    const current = store.getState().account;
+    const account = update(current);
+    if (account === current) return;
+    await applyAccount(store, account);
+    const { storage } = store.services;
+    await (account ? writeActiveAccount(storage, account) : clearActiveAccount(storage));
+  } finally {
+    mutex.release();
+  }
+}
+
+export function saveAccount(store: AppStore, account: Account | null): Promise<void> {
+  return updateAccount(store, () => account);
 }
 
 /** Replaces the signed-in account's membership of the same workspace. */
-export async function saveMembership(store: AppStore, membership: Membership): Promise<void> {
-  const { account } = store.getState();
-  if (account?.user.id !== membership.member.userId) return;
-  const memberships = account.memberships.map((current) =>
-    current.workspace.id === membership.workspace.id ? membership : current,
-  );
-  await saveAccount(store, { ...account, memberships });
+export function saveMembership(store: AppStore, membership: Membership): Promise<void> {
+  return updateAccount(store, (account) => {
+    if (account?.user.id !== membership.member.userId) return account;
+    const memberships = account.memberships.map((current) =>
+      current.workspace.id === membership.workspace.id ? membership : current,
+    );
+    return { ...account, memberships };
+  });
 }

@@ -1,0 +1,6 @@
+export type InboxMessage = {
+  readonly recipients: readonly string[];
+  readonly subject: string;
+  readonly text: string;
+  readonly html: string;
+};

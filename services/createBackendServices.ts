@@ -1,0 +1,18 @@
+import type { FirebaseApp } from 'firebase/app';
+import { getAuth } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore/lite';
+import { getFunctions } from 'firebase/functions';
+
+import type { BackendServices } from './AppServices';
+import { createCallableFunctions } from './createCallableFunctions';
+import { createFirebaseAuth } from './createFirebaseAuth';
+import { createFirestoreRemoteStore } from './createFirestoreRemoteStore';
+
+/** The entry point calls initializeAuth on `app` first, which chooses how the session persists. */
+export function createBackendServices(app: FirebaseApp): Omit<BackendServices, 'mediaStore'> {
+  return {
+    auth: createFirebaseAuth(getAuth(app)),
+    remoteStore: createFirestoreRemoteStore(getFirestore(app)),
+    serverFunctions: createCallableFunctions(getFunctions(app)),
+  };
+}
