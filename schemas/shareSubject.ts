@@ -1,3 +1,15 @@
+export const SHARE_KINDS = [
+  'tactic',
+  'session',
+  'schedule',
+  'lineup',
+  'matchReport',
+  'seasonStatistics',
+  'playerReport',
+  'playerAnalysis',
+] as const;
+export type ShareKind = (typeof SHARE_KINDS)[number];
+
 /** Identifies what the share screen exports. A null filter means all values. */
 export type ShareSubject =
   | { readonly kind: 'tactic'; readonly tacticId: string }

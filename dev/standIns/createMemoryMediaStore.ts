@@ -1,5 +1,6 @@
 import { AppError } from '../../domain/errors/AppError';
-import type { MediaFile, MediaStore } from '../../services/mediaStore';
+import type { MediaFile } from '../../domain/media/joinChunks';
+import type { MediaStore } from '../../services/mediaStore';
 
 export type MemoryMediaStore = MediaStore & {
   readonly files: Map<string, MediaFile>;
