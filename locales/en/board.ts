@@ -1,1 +1,31 @@
-export const board = {} as const;
+export const board = {
+  arrows: { pass: 'Pass', run: 'Run', dribble: 'Dribble', shot: 'Shot' },
+  unreadable: 'This board can’t be shown',
+  playback: { play: 'Play', pause: 'Pause' },
+  colorPicker: {
+    custom: 'Custom colour',
+    apply: 'Use this colour',
+    reset: 'Use the default colour',
+    shade: 'Shade',
+    hue: 'Hue',
+    names: {
+      blue: 'Blue',
+      skyBlue: 'Sky blue',
+      navy: 'Navy',
+      purple: 'Purple',
+      pink: 'Pink',
+      claret: 'Claret',
+      red: 'Red',
+      orange: 'Orange',
+      yellow: 'Yellow',
+      green: 'Green',
+      black: 'Black',
+      white: 'White',
+    },
+  },
+  errors: {
+    frameLimit: 'A tactic holds up to {{maximum}} frames. Delete one to add another.',
+    objectLimit: 'A tactic holds up to {{maximum}} objects. Delete some to add more.',
+    onlyFrame: 'A tactic needs at least one frame.',
+  },
+} as const;

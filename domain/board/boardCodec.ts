@@ -1,0 +1,80 @@
+import { attempt } from 'es-toolkit/util';
+
+import {
+  storedBoardSchema,
+  type Board,
+  type Frame,
+  type Position,
+  type StoredFrame,
+} from '../../schemas/board';
+import { isSamePosition } from './points';
+import { reconcileBoard } from './reconcileBoard';
+
+export const DEFAULT_FRAME_DURATION_MS = 1200;
+const MAX_CACHE_SIZE = 200;
+
+/** In order of last use, oldest first. */
+const boardsByText = new Map<string, Board | null>();
+
+function cacheBoard(text: string, board: Board | null): void {
+  boardsByText.delete(text);
+  boardsByText.set(text, board);
+  for (const oldestText of boardsByText.keys()) {
+    if (boardsByText.size <= MAX_CACHE_SIZE) break;
+    boardsByText.delete(oldestText);
+  }
+}
+
+export function createEmptyBoard(): Board {
+  return {
+    objects: [],
+    frames: [{ durationMs: DEFAULT_FRAME_DURATION_MS, positions: {}, movements: {} }],
+  };
+}
+
+function decodeBoard(text: string): Board | null {
+  const [, json] = attempt((): unknown => JSON.parse(text));
+  const { data } = storedBoardSchema.safeParse(json);
+  if (!data) return null;
+  let previousPositions: Frame['positions'] = {};
+  const frames = data.frames.map((storedFrame): Frame => {
+    const positions: Record<string, Position> = {};
+    for (const { id } of data.objects) {
+      const entry = storedFrame.positions[id];
+      const heldPosition = previousPositions[id];
+      if (entry) positions[id] = { x: entry[0], y: entry[1], rotation: entry[2] };
+      else if (entry === undefined && heldPosition) positions[id] = heldPosition;
+    }
+    previousPositions = positions;
+    return { ...storedFrame, positions };
+  });
+  return reconcileBoard({ objects: data.objects, frames });
+}
+
+/** Returns null when text is not a valid board. Recently used texts return the same object. */
+export function parseBoard(text: string): Board | null {
+  const cachedBoard = boardsByText.get(text);
+  const board = cachedBoard === undefined ? decodeBoard(text) : cachedBoard;
+  cacheBoard(text, board);
+  return board;
+}
+
+/** Stores a position only on the frames where it changes. */
+export function serializeBoard(board: Board): string {
+  const frames = board.frames.map((frame, frameIndex): StoredFrame => {
+    const positions: StoredFrame['positions'] = {};
+    for (const { id } of board.objects) {
+      const position = frame.positions[id];
+      const previous = board.frames[frameIndex - 1]?.positions[id];
+      if (!position && previous) positions[id] = null;
+      if (position && !(previous && isSamePosition(position, previous))) {
+        positions[id] = [position.x, position.y, position.rotation];
+      }
+    }
+    return { durationMs: frame.durationMs, positions, movements: frame.movements };
+  });
+  const text = JSON.stringify({ objects: board.objects, frames });
+  // The editor reads back what it saves, and redraws only the frames whose identity changed.
+  cacheBoard(text, board);
+  return text;
+}
