@@ -3,7 +3,7 @@ import { loadMatchStats } from '../../state/records/writeRecords';
 import { UNTIMED, writeStats } from '../../state/scorebook/writeStats';
 import { simulateMatch } from './simulateMatch';
 
-const FIRST_SEED = 8;
+const FIRST_SEED = 4;
 
 /** Gives every past match that has a line-up a full log and a final score, equal on every run. */
 export async function seedMatchStats(store: AppStore): Promise<void> {
