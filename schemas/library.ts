@@ -18,6 +18,8 @@ export const TACTIC_TYPES = [
 ] as const;
 export const PITCH_AREAS = ['full', 'half', 'third'] as const;
 export const PITCH_MARKINGS = ['11v11', '9v9', '7v7', '5v5', 'plain'] as const;
+export const MAX_FOLDER_NAME_LENGTH = 60;
+export const MAX_TACTIC_NAME_LENGTH = 80;
 
 export type TacticType = (typeof TACTIC_TYPES)[number];
 export type PitchArea = (typeof PITCH_AREAS)[number];
@@ -25,13 +27,13 @@ export type PitchMarkings = (typeof PITCH_MARKINGS)[number];
 
 export const folderFieldsSchema = z.object({
   parentId: recordIdSchema.nullable(),
-  name: createRequiredTextSchema(60),
+  name: createRequiredTextSchema(MAX_FOLDER_NAME_LENGTH),
   sortIndex: z.int(),
 });
 
 export const tacticFieldsSchema = z.object({
   folderId: recordIdSchema.nullable(),
-  name: createRequiredTextSchema(80),
+  name: createRequiredTextSchema(MAX_TACTIC_NAME_LENGTH),
   type: z.enum(TACTIC_TYPES),
   pitch: z.enum(PITCH_AREAS),
   markings: z.enum(PITCH_MARKINGS),

@@ -2,6 +2,7 @@ import type { i18n } from 'i18next';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { DateFormatter } from '../domain/dates/createDateFormatter';
+import type { StarterDrillCatalog } from '../domain/starterDrills/starterDrillCatalog';
 import type { RecordRepository } from '../repositories/records/RecordRepository';
 import type { WorkspaceSnapshot } from '../repositories/records/workspaceSnapshot';
 import type { Account } from '../schemas/account';
@@ -22,6 +23,8 @@ export type AppState = WorkspaceSnapshot & {
   readonly isOnline: boolean;
   readonly account: Account | null;
   readonly openWorkspace: OpenWorkspace | null;
+  /** Builds the catalog on the first call, so that launch does not. */
+  readonly getStarterDrills: () => StarterDrillCatalog;
   readonly sync: SyncState;
   readonly subscription: SubscriptionState;
 };

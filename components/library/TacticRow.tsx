@@ -1,0 +1,102 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { formatTacticName } from '../../domain/library/tacticNames';
+import { getEditTime } from '../../domain/records/versions';
+import { isStarterDrillId } from '../../domain/starterDrills/starterDrillCatalog';
+import { useAppState } from '../../hooks/useAppStore';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import type { Tactic } from '../../schemas/collections';
+import type { TacticType } from '../../schemas/library';
+import { selectColleagueName } from '../../state/library/librarySelectors';
+import { BoardThumbnail } from '../board/BoardThumbnail';
+import { AppText } from '../ui/AppText';
+import { Icon, type IconName } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+const TYPE_ICONS: Readonly<Record<TacticType, IconName>> = {
+  exercise: 'barbell-outline',
+  setPiece: 'flag-outline',
+  formation: 'grid-outline',
+  lineup: 'shirt-outline',
+  strategy: 'flash-outline',
+  matchTactic: 'football-outline',
+};
+
+type TacticRowProps = {
+  readonly tactic: Tactic;
+  /** Follows the type, in place of the updated date. */
+  readonly detail?: string;
+  readonly onPress?: () => void;
+  /** A control beside the pressable area. */
+  readonly action?: ReactNode;
+};
+
+function useDefaultDetail(tactic: Tactic): string {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const now = useCurrentTime();
+  const colleagueName = useAppState((state) => selectColleagueName(state, tactic.ownerId));
+  if (isStarterDrillId(tactic.id)) return tactic.tags[0] ?? '';
+
+  const editTime = getEditTime(tactic);
+  const date =
+    [t('common.today'), t('common.yesterday')][differenceInCalendarDays(now, editTime)] ??
+    formatDate(editTime, isSameYear(now, editTime) ? 'dayMonth' : 'dayMonthYear');
+  return colleagueName === null ? date : `${date} · ${colleagueName}`;
+}
+
+/** Goes inside a RowGroup or a CardSegment. */
+export function TacticRow({ tactic, detail, onPress, action }: TacticRowProps): ReactElement {
+  const { t } = useTranslation();
+  const defaultDetail = useDefaultDetail(tactic);
+  const name = formatTacticName(tactic, t);
+  const subtitle = `${t(`common.tacticTypes.${tactic.type}`)} · ${detail ?? defaultDetail}`;
+  const Container = onPress ? Touchable : View;
+  return (
+    <View style={styles.row}>
+      <Container
+        accessible
+        accessibilityLabel={name}
+        accessibilityHint={subtitle}
+        onPress={onPress}
+        style={[styles.content, !!action && styles.contentBeforeAction]}
+      >
+        <BoardThumbnail tactic={tactic} width={92} height={68} />
+        <View style={styles.text}>
+          <AppText variant="row" numberOfLines={tactic.conflictOf === null ? 2 : undefined}>
+            {name}
+          </AppText>
+          <View style={styles.subtitle}>
+            <Icon name={TYPE_ICONS[tactic.type]} size={14} color="textSecondary" />
+            <AppText variant="secondary" numberOfLines={2} style={styles.subtitleText}>
+              {subtitle}
+            </AppText>
+          </View>
+        </View>
+      </Container>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 9,
+  },
+  contentBeforeAction: { paddingRight: 0 },
+  text: { flex: 1, gap: 2 },
+  subtitle: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  subtitleText: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+import type { TFunction } from 'i18next';
+import { weakMapMemoize } from 'reselect';
+
+import { formatTacticName } from '../../domain/library/tacticNames';
+import {
+  createSearchEntry,
+  filterSearchEntries,
+  type TacticFilter,
+} from '../../domain/library/tacticSearch';
+import type { Tactic } from '../../schemas/collections';
+import type { TacticType } from '../../schemas/library';
+import { createSelector } from '../createSelector';
+import { selectColleagueTactics, selectOwnTactics } from './librarySelectors';
+
+export type TacticSection = { readonly title: string; readonly tactics: readonly Tactic[] };
+
+const getTypeLabel = weakMapMemoize((t: TFunction, type: TacticType) =>
+  t(`common.tacticTypes.${type}`),
+);
+
+// Cached by identity, so an edit normalises the text of one tactic and a keystroke that of none.
+const getSearchEntry = weakMapMemoize((t: TFunction, tactic: Tactic) =>
+  createSearchEntry(tactic, formatTacticName(tactic, t), getTypeLabel(t, tactic.type)),
+);
+const getSearchEntries = weakMapMemoize((t: TFunction, tactics: readonly Tactic[]) =>
+  tactics.map((tactic) => getSearchEntry(t, tactic)),
+);
+
+/** Every tactic that the user can open, by source. */
+export const selectTacticSections = createSelector(
+  [
+    selectOwnTactics,
+    selectColleagueTactics,
+    (state) => state.getStarterDrills(),
+    (_state, t: TFunction) => t,
+  ],
+  (ownTactics, colleagueTactics, starterDrills, t): readonly TacticSection[] => [
+    { title: t('library.search.ownSection'), tactics: ownTactics },
+    { title: t('library.headings.colleagues'), tactics: colleagueTactics },
+    { title: t('library.starter.title'), tactics: [...starterDrills.values()] },
+  ],
+);
+
+/** Returns the sections that have a match, each reduced to its matches. */
+export function searchTactics(
+  sections: readonly TacticSection[],
+  filter: TacticFilter,
+  t: TFunction,
+): TacticSection[] {
+  return sections
+    .map(({ title, tactics }) => ({
+      title,
+      tactics: filterSearchEntries(getSearchEntries(t, tactics), filter),
+    }))
+    .filter(({ tactics }) => tactics.length > 0);
+}
