@@ -1,12 +1,58 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMemo, useState, type ReactElement } from 'react';
 
-import { TabHeader } from '../../components/ui/ScreenHeader';
+import { TacticFilterBar } from '../../components/library/TacticFilterBar';
+import { useTacticFilter } from '../../components/library/useTacticFilter';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useRunAction } from '../../hooks/useRunAction';
+import { assertWithinPlan } from '../../state/subscription/assertWithinPlan';
+import { LibraryHeader } from './components/LibraryHeader';
+import { LibrarySearchResults } from './components/LibrarySearchResults';
+import { LibrarySheetOutlet } from './components/LibrarySheetOutlet';
+import { LibraryTree } from './components/LibraryTree';
+import { useExpandedIds } from './hooks/useExpandedIds';
+import {
+  LibraryCommandsContext,
+  type LibraryCommands,
+  type LibrarySheet,
+} from './hooks/useLibraryCommands';
 
 export function LibraryScreen(): ReactElement {
-  const { t } = useTranslation();
+  const store = useAppStore();
+  const runAction = useRunAction();
+  const filterState = useTacticFilter();
+  const { expandedIds, toggleExpanded, revealFolder } = useExpandedIds();
+  const [sheet, setSheet] = useState<LibrarySheet | null>(null);
+  const [renamedFolderId, setRenamedFolderId] = useState<string | null>(null);
+  const commands = useMemo<LibraryCommands>(
+    () => ({
+      openSheet: setSheet,
+      closeSheet: () => setSheet(null),
+      startNewTactic: (folderId) =>
+        runAction(() => {
+          assertWithinPlan(store, 'tactics');
+          setSheet({ kind: 'newTactic', folderId });
+        }),
+      setRenamedFolderId,
+      toggleExpanded,
+      revealFolder,
+    }),
+    [store, runAction, toggleExpanded, revealFolder],
+  );
+
   return (
-    <ScreenLayout header={<TabHeader title={t('common.tabs.Library')} />}>{null}</ScreenLayout>
+    <LibraryCommandsContext value={commands}>
+      <ScreenLayout header={<LibraryHeader />} isScrollable={false}>
+        <TacticFilterBar state={filterState} />
+        {filterState.isActive ? (
+          <LibrarySearchResults filterState={filterState} />
+        ) : (
+          <LibraryTree expandedIds={expandedIds} renamedFolderId={renamedFolderId} />
+        )}
+      </ScreenLayout>
+      {sheet && (
+        <LibrarySheetOutlet sheet={sheet} newTacticType={filterState.selectedType ?? 'exercise'} />
+      )}
+    </LibraryCommandsContext>
   );
 }

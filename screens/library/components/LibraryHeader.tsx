@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../../components/ui/IconButton';
+import { TabHeader } from '../../../components/ui/ScreenHeader';
+import { useAppState } from '../../../hooks/useAppStore';
+import { useSyncLabel } from '../../../hooks/useSyncLabel';
+import { selectMembership } from '../../../state/account/accountSelectors';
+import { useLibraryCommands } from '../hooks/useLibraryCommands';
+
+export function LibraryHeader(): ReactElement {
+  const { t } = useTranslation();
+  const { openSheet, startNewTactic } = useLibraryCommands();
+  const workspaceName = useAppState((state) => selectMembership(state)?.workspace.name ?? '');
+  const syncLabel = useSyncLabel();
+  return (
+    <TabHeader
+      label={`${workspaceName} · ${syncLabel}`}
+      title={t('common.tabs.Library')}
+      actions={
+        <>
+          <IconButton
+            variant="outlined"
+            icon="folder-outline"
+            label={t('library.folder.new')}
+            onPress={() => openSheet({ kind: 'newFolder', folderId: null })}
+          />
+          <IconButton
+            variant="primary"
+            icon="add"
+            label={t('library.tactic.new')}
+            onPress={() => startNewTactic(null)}
+          />
+        </>
+      }
+    />
+  );
+}
