@@ -2,15 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { PITCH_COLORS, RADIUS } from '../../constants/theme';
-import { createEmptyBoard, parseBoard } from '../../domain/board/boardCodec';
+import { parseBoardOrEmpty } from '../../domain/board/boardCodec';
 import { getFrame } from '../../domain/board/boardQueries';
 import { buildThumbnail, type ThumbnailOptions } from '../../domain/board/drawing/buildThumbnail';
 import type { Size } from '../../domain/board/pitchLayout';
 import type { TacticDrawing } from '../../domain/board/TacticDrawing';
 import type { Board, Frame } from '../../schemas/board';
 import { ShapeCanvas } from './ShapeCanvas';
-
-const EMPTY_BOARD = createEmptyBoard();
 
 type FrameImageProps = ThumbnailOptions & {
   readonly objects: Board['objects'];
@@ -43,7 +41,7 @@ export function BoardThumbnail({
   isCropped = true,
   style,
 }: BoardThumbnailProps): ReactElement {
-  const board = parseBoard(tactic.board) ?? EMPTY_BOARD;
+  const board = parseBoardOrEmpty(tactic.board);
   return (
     <View aria-hidden style={[styles.thumbnail, { width, height }, style]}>
       <FrameImage

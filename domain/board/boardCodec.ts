@@ -59,6 +59,13 @@ export function parseBoard(text: string): Board | null {
   return board;
 }
 
+const EMPTY_BOARD = createEmptyBoard();
+
+/** For read-only views, which show the empty pitch in place of an unreadable board. */
+export function parseBoardOrEmpty(text: string): Board {
+  return parseBoard(text) ?? EMPTY_BOARD;
+}
+
 /** Stores a position only on the frames where it changes. */
 export function serializeBoard(board: Board): string {
   const frames = board.frames.map((frame, frameIndex): StoredFrame => {

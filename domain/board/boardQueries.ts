@@ -16,7 +16,7 @@ const Z_INDEX_BY_KIND: Readonly<Record<BoardObject['kind'], number>> = {
 /** Players whose y differs by less than this stand in one line of a formation. */
 const LINE_TOLERANCE = 0.045;
 
-export function getFrame(board: Board, frameIndex: number): Frame {
+export function getFrame(board: Pick<Board, 'frames'>, frameIndex: number): Frame {
   const frame = board.frames[frameIndex];
   if (!frame)
     throw new RangeError(`frameIndex ${frameIndex} is not in 0..${board.frames.length - 1}`);

@@ -2,7 +2,7 @@ import { kebabCase, escape } from 'es-toolkit/string';
 import type { TFunction } from 'i18next';
 
 import { THEME_COLORS } from '../../constants/theme';
-import { createEmptyBoard, parseBoard } from '../../domain/board/boardCodec';
+import { parseBoardOrEmpty } from '../../domain/board/boardCodec';
 import { getFrame, sortByZIndex } from '../../domain/board/boardQueries';
 import { buildArrowShapes, listArrows } from '../../domain/board/drawing/arrowShapes';
 import { buildFrameShapes, isBelowArrows } from '../../domain/board/drawing/frameShapes';
@@ -77,7 +77,7 @@ export function buildBoardSvg(
   frameIndex = 0,
   options: BoardSvgOptions = {},
 ): string {
-  const board = parseBoard(tactic.board) ?? createEmptyBoard();
+  const board = parseBoardOrEmpty(tactic.board);
   const style = createStyle(tactic, options);
   const frame = getFrame(board, Math.min(frameIndex, board.frames.length - 1));
   return wrapPitch(style, formatShapes(buildFrameShapes(board.objects, frame, style)));
@@ -128,7 +128,7 @@ export function buildAnimatedBoardSvg(
   tactic: TacticDrawing,
   options: BoardSvgOptions = {},
 ): string {
-  const board = parseBoard(tactic.board) ?? createEmptyBoard();
+  const board = parseBoardOrEmpty(tactic.board);
   const style = createStyle(tactic, options);
   const timeline = buildTimeline(board);
   const objects = sortByZIndex(board.objects).filter(({ kind }) => kind !== 'arrow');

@@ -1,6 +1,14 @@
 export const board = {
   arrows: { pass: 'Pass', run: 'Run', dribble: 'Dribble', shot: 'Shot' },
-  unreadable: 'This board can’t be shown',
+  teams: { home: 'Home', away: 'Away', neutral: 'Neutral' },
+  objects: {
+    ball: 'Ball',
+    cone: 'Cone',
+    goal: 'Goal',
+    miniGoal: 'Mini goal',
+    zone: 'Zone',
+    text: 'Text',
+  },
   playback: { play: 'Play', pause: 'Pause' },
   colorPicker: {
     custom: 'Custom colour',

@@ -10,7 +10,8 @@ import {
 import { clampValue, computeBounds, getCenter, type Bounds } from '../points';
 import { listArrows } from './arrowShapes';
 import { buildFrameShapes } from './frameShapes';
-import { centerBounds, measureObject, type TeamColors } from './objectShapes';
+import type { TeamColors } from './objectShapes';
+import { centerBounds, measureObject } from './objectSizes';
 import { buildPitchShapes } from './pitchShapes';
 import { mergePaths, type Shape } from './shapes';
 
