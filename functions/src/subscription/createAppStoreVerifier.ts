@@ -3,7 +3,7 @@ import { decodeJwt, importPKCS8, SignJWT } from 'jose';
 import { z } from 'zod';
 
 import { APPLICATION_ID, SUBSCRIPTION_PRODUCT_IDS } from '../../../constants/products';
-import { STORE_TIMEOUT_MS, type StoreVerifier, type VerifiedPurchase } from './StoreVerifier';
+import { STORE_TIMEOUT_MS, type StoreVerifier, type VerifiedPurchase } from './StoreVerifiers';
 
 export type AppStoreSettings = {
   readonly productionUrl: string;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { APPLICATION_ID, SUBSCRIPTION_PRODUCT_IDS } from '../../../constants/products';
-import { STORE_TIMEOUT_MS, type StoreVerifier } from './StoreVerifier';
+import { STORE_TIMEOUT_MS, type StoreVerifier } from './StoreVerifiers';
 
 export type PlayStoreSettings = {
   readonly baseUrl: string;
