@@ -1,6 +1,5 @@
+import type { Score } from '../../schemas/matchSummary';
 import { createGridLine, createLabel, type Chart, type ChartShape } from './chart';
-
-export type Score = { readonly goalsFor: number; readonly goalsAgainst: number };
 
 const HEIGHT = 132;
 const LABEL_HEIGHT = 16;
