@@ -5,3 +5,6 @@ export const SIGN_IN_CODE_VALIDITY_MINUTES = 15;
 export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const INVITE_CODE_LENGTH = 8;
 export const MEMBER_INVITE_VALIDITY_DAYS = 14;
+/** The scheme is declared in app.json. */
+export const APP_URL_PREFIX = 'rondobook://';
+export const SIGN_IN_PATH = 'sign-in';

@@ -27,7 +27,7 @@ const memberInviteSchema = z.object({
 });
 export type MemberInvite = z.infer<typeof memberInviteSchema>;
 
-/** A function that changes a workspace returns the caller's membership of it. */
+/** An output of membershipSchema is the caller's own membership after the change. */
 export const membershipContracts = {
   createWorkspace: {
     input: workspaceInput.extend({ name, kind, displayName: displayNameSchema }),
@@ -70,4 +70,5 @@ export const membershipContracts = {
     }),
     output: membershipSchema,
   },
+  removeMember: { input: workspaceInput.extend({ userId }), output: emptyOutput },
 };

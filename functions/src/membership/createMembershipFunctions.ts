@@ -8,7 +8,7 @@ import {
   revokeMemberInvite,
   rotateInviteCode,
 } from './inviteHandlers';
-import { updateMember } from './memberHandlers';
+import { removeMember, updateMember } from './memberHandlers';
 import {
   createWorkspace,
   listMemberships,
@@ -29,5 +29,6 @@ export function createMembershipFunctions(dependencies: Dependencies): CloudFunc
     ...defineCallable(dependencies, 'revokeMemberInvite', revokeMemberInvite),
     ...defineCallable(dependencies, 'joinWorkspace', joinWorkspace),
     ...defineCallable(dependencies, 'updateMember', updateMember),
+    ...defineCallable(dependencies, 'removeMember', removeMember),
   };
 }

@@ -5,6 +5,7 @@ import { AppError } from '../../../domain/errors/AppError';
 import { formatInviteCode } from '../../../domain/accounts/formatCodes';
 import type { Member } from '../../../schemas/account';
 import { generateCode } from '../shared/generateCode';
+import { MINIMAL_ACCESS } from './members';
 
 /** The document inviteCodes/{code}. A workspace code is reusable; a member code is single-use. */
 export type InviteCode = Pick<Member, 'workspaceId' | 'role' | 'teamIds'> &
@@ -38,7 +39,7 @@ export function generateInviteCode(): string {
 
 /** The workspace code goes to players and parents, so it grants the least access. */
 export function buildWorkspaceInvite(workspaceId: string): InviteCode {
-  return { kind: 'workspace', workspaceId, role: 'scorer', teamIds: [] };
+  return { kind: 'workspace', workspaceId, ...MINIMAL_ACCESS };
 }
 
 /** Returns the workspace's reusable code, formatted for display. */

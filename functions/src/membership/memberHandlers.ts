@@ -1,50 +1,18 @@
 import { difference, union } from 'es-toolkit/array';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 
 import { AppError } from '../../../domain/errors/AppError';
+import { getCollectionPath } from '../../../domain/records/recordDocuments';
 import type { Member } from '../../../schemas/account';
+import { COLLECTION_NAMES, COLLECTIONS } from '../../../schemas/collections';
 import type { Handler } from '../shared/defineCallable';
-import { queryInviteCodes } from './inviteCodes';
-import {
-  getMemberReference,
-  getMembersReference,
-  getWorkspaceReference,
-  readMembership,
-  requireMember,
-} from './members';
+import { getMemberReference, MINIMAL_ACCESS, readMembership, requireMember, type MemberAddress } from './members';
+import { revokeAdminRights } from './revokeAdminRights';
 
-/**
- * Ends the member's authority in `transaction`: cancels their open invites and passes the workspace's
- * ownership on. Returns another admin, or throws when there is none.
- */
-export async function revokeAdminRights(
-  firestore: Firestore,
-  transaction: Transaction,
-  { workspaceId, userId }: Member,
-): Promise<Member> {
-  const workspaceReference = getWorkspaceReference(firestore, workspaceId);
-  const workspace = (await transaction.get(workspaceReference)).data();
-  const admins = await transaction.get(
-    getMembersReference(firestore, workspaceId).where('role', '==', 'admin'),
-  );
-  const invites = await transaction.get(
-    queryInviteCodes(firestore, workspaceId, 'member').where('invitedBy', '==', userId),
-  );
-  const otherAdmins = admins.docs.filter(({ id }) => id !== userId);
-  const successor = otherAdmins.find(({ id }) => id === workspace?.ownerId) ?? otherAdmins[0];
-  if (!successor) {
-    throw new AppError(
-      `userId ${userId} is the last admin of ${workspaceId}`,
-      'club.errors.lastAdmin',
-      {
-        workspace: workspace?.name ?? '',
-      },
-    );
-  }
-  for (const { ref } of invites.docs) transaction.delete(ref);
-  if (workspace?.ownerId === userId)
-    transaction.update(workspaceReference, { ownerId: successor.id });
-  return successor.data();
+async function readMember(firestore: Firestore, transaction: Transaction, address: MemberAddress): Promise<Member> {
+  const member = (await transaction.get(getMemberReference(firestore, address))).data();
+  if (member) return member;
+  throw new AppError(`userId ${address.userId} is not a member`, 'club.errors.memberGone');
 }
 
 /** Takes team changes as differences, so that a team registered meanwhile stays assigned. */
@@ -53,16 +21,43 @@ export const updateMember: Handler<'updateMember'> = async ({ firestore }, input
   const callerAddress = { workspaceId, userId: caller.userId };
   await firestore.runTransaction(async (transaction) => {
     await requireMember(firestore, callerAddress, ['admin'], transaction);
-    const reference = getMemberReference(firestore, input);
-    const member = (await transaction.get(reference)).data();
-    if (!member)
-      throw new AppError(`userId ${input.userId} is not a member`, 'club.errors.memberGone');
-    if (member.role === 'admin' && role !== 'admin')
-      await revokeAdminRights(firestore, transaction, member);
-    transaction.update(reference, {
+    const member = await readMember(firestore, transaction, input);
+    if (member.role === 'admin' && role !== 'admin') await revokeAdminRights(firestore, transaction, member);
+    transaction.update(getMemberReference(firestore, member), {
       role,
       teamIds: difference(union(member.teamIds, addedTeamIds), removedTeamIds),
     });
   });
   return readMembership(firestore, await requireMember(firestore, callerAddress));
+};
+
+/** Gives the member's library, sessions and reports to newOwnerId. Team records stay as they are. */
+async function transferRecords(firestore: Firestore, { workspaceId, userId }: MemberAddress, newOwnerId: string): Promise<void> {
+  const snapshots = await Promise.all(
+    COLLECTION_NAMES.filter((name) => COLLECTIONS[name].ownership === 'creator').map((name) =>
+      firestore.collection(getCollectionPath(workspaceId, name)).where('ownerId', '==', userId).select().get(),
+    ),
+  );
+  const changes = { ownerId: newOwnerId, revision: FieldValue.increment(1), updatedAt: FieldValue.serverTimestamp() };
+  const writer = firestore.bulkWriter();
+  const writes = snapshots.flatMap(({ docs }) => docs.map(({ ref }) => writer.update(ref, changes)));
+  await Promise.all([...writes, writer.close()]);
+}
+
+/**
+ * Access ends before the transfer, so no record is written behind it. The member document goes
+ * last, so an interrupted removal can be repeated.
+ */
+export const removeMember: Handler<'removeMember'> = async ({ firestore }, address, caller) => {
+  const isLeaving = address.userId === caller.userId;
+  const reference = getMemberReference(firestore, address);
+  const successor = await firestore.runTransaction(async (transaction) => {
+    if (!isLeaving) await requireMember(firestore, { ...address, userId: caller.userId }, ['admin'], transaction);
+    const admin = await revokeAdminRights(firestore, transaction, await readMember(firestore, transaction, address));
+    transaction.update(reference, MINIMAL_ACCESS);
+    return admin;
+  });
+  await transferRecords(firestore, address, isLeaving ? successor.userId : caller.userId);
+  await reference.delete();
+  return {};
 };

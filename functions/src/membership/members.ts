@@ -17,8 +17,10 @@ import {
 } from '../../../schemas/account';
 
 export const STAFF_ROLES: readonly Role[] = ['admin', 'coach'];
+/** Reads and writes no record. */
+export const MINIMAL_ACCESS: Pick<Member, 'role' | 'teamIds'> = { role: 'scorer', teamIds: [] };
 
-type MemberAddress = Pick<Member, 'workspaceId' | 'userId'>;
+export type MemberAddress = Pick<Member, 'workspaceId' | 'userId'>;
 
 export function getWorkspaceReference(
   firestore: Firestore,

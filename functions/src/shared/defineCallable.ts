@@ -1,4 +1,3 @@
-import { FirebaseAuthError } from 'firebase-admin/auth';
 import {
   HttpsError,
   onCall,
@@ -14,6 +13,7 @@ import {
   type FunctionOutput,
 } from '../../../schemas/functions/contracts';
 import type { Dependencies } from '../createDependencies';
+import { ignoreMissingUser } from './ignoreMissingUser';
 
 /** Cloud Functions by deployed name. */
 export type CloudFunctions = Readonly<Record<string, unknown>>;
@@ -35,14 +35,10 @@ export type Handler<Name extends FunctionName, Context = Caller> = (
 async function requireCaller({ auth }: Dependencies, request: CallableRequest): Promise<Caller> {
   const error = new AppError('request.auth is absent or revoked', 'auth.errors.signInRequired');
   if (!request.auth) throw error;
-  const user = await auth.getUser(request.auth.uid).catch((cause: unknown) => {
-    throw cause instanceof FirebaseAuthError && cause.code === 'auth/user-not-found'
-      ? error
-      : cause;
-  });
+  const user = await auth.getUser(request.auth.uid).catch(ignoreMissingUser);
   const signedInAt = request.auth.token.auth_time * 1000;
-  const revokedAt = user.tokensValidAfterTime ? Date.parse(user.tokensValidAfterTime) : 0;
-  if (user.disabled || signedInAt < revokedAt) throw error;
+  const revokedAt = user?.tokensValidAfterTime ? Date.parse(user.tokensValidAfterTime) : 0;
+  if (!user || user.disabled || signedInAt < revokedAt) throw error;
   return { userId: user.uid, email: user.email ?? '', signedInAt };
 }
 
