@@ -3,9 +3,10 @@ import type { ComponentType, ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAppState } from '../hooks/useAppStore';
+import { selectMembership } from '../state/account/accountSelectors';
 import type { AppState } from '../state/AppState';
 import { workspaceScreens, type RootRoutes } from './routes';
-import { firstRunScreens, signedOutScreens } from './routes/auth';
+import { firstRunScreens, removedScreens, signedOutScreens } from './routes/auth';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -13,12 +14,14 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 const SCREENS_BY_STAGE = {
   signedOut: signedOutScreens,
   firstRun: firstRunScreens,
+  removed: removedScreens,
   workspace: { Tabs: TabNavigator, ...workspaceScreens },
 };
 
-function selectStage({ account, openWorkspace }: AppState): keyof typeof SCREENS_BY_STAGE {
-  if (!account) return 'signedOut';
-  return openWorkspace ? 'workspace' : 'firstRun';
+function selectStage(state: AppState): keyof typeof SCREENS_BY_STAGE {
+  if (!state.account) return 'signedOut';
+  if (!state.openWorkspace) return 'firstRun';
+  return selectMembership(state)?.isRevoked ? 'removed' : 'workspace';
 }
 
 export function RootNavigator(): ReactElement {
@@ -35,7 +38,7 @@ export function RootNavigator(): ReactElement {
         animation,
       }}
     >
-      <Stack.Group navigationKey={workspaceId ?? stage}>
+      <Stack.Group navigationKey={`${stage}/${workspaceId}`}>
         {Object.entries(SCREENS_BY_STAGE[stage]).map(([name, component]) => (
           <Stack.Screen
             key={name}

@@ -7,12 +7,15 @@ import type { BackendServices } from './AppServices';
 import { createCallableFunctions } from './createCallableFunctions';
 import { createFirebaseAuth } from './createFirebaseAuth';
 import { createFirestoreRemoteStore } from './createFirestoreRemoteStore';
+import { createFirestoreMediaStore } from './mediaStore';
 
 /** The entry point calls initializeAuth on `app` first, which chooses how the session persists. */
-export function createBackendServices(app: FirebaseApp): Omit<BackendServices, 'mediaStore'> {
+export function createBackendServices(app: FirebaseApp, generateId: () => string): BackendServices {
+  const auth = createFirebaseAuth(getAuth(app));
   return {
-    auth: createFirebaseAuth(getAuth(app)),
+    auth,
     remoteStore: createFirestoreRemoteStore(getFirestore(app)),
     serverFunctions: createCallableFunctions(getFunctions(app)),
+    mediaStore: createFirestoreMediaStore(getFirestore(app), auth, generateId),
   };
 }

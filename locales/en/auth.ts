@@ -1,4 +1,36 @@
 export const auth = {
+  tagline: 'Draw it. Coach it. Score it.',
+  email: 'E-mail',
+  password: 'Password',
+  passwordHint: 'At least {{length}} characters.',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  modes: { signIn: 'Sign in', signUp: 'Create account' },
+  sendLink: 'E-mail me a sign-in link',
+  forgotPassword: 'Forgot password?',
+  passwordResetSent: 'If {{email}} has an account, a link to set a new password is on its way.',
+  offline: 'Signing in needs a connection. After that, Rondobook works offline.',
+  code: {
+    title: 'Check your e-mail',
+    message: 'We sent a link and a code to {{email}}. Tap the link, or type the code here.',
+    linkTitle: 'Finish signing in',
+    linkMessage: 'You are signing in as {{email}}.',
+    label: 'Sign-in code',
+    hint: 'It works once, for {{minuteCount}} minutes.',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+    passwordRemoved:
+      'E-mail confirmed. Your old password no longer works. Set a new one in Settings.',
+    otherAccountTitle: 'This link is for another account',
+    otherAccountMessage:
+      'You’re signed in as {{current}}. Sign out in Settings to sign in as {{email}}.',
+  },
+  reauthenticate: {
+    title: 'Sign in again',
+    message: 'Confirm that it’s you. Everything on this phone stays as it is.',
+    done: 'You’re signed in.',
+  },
+  firstRun: { label: 'Welcome to Rondobook', title: 'Get set up' },
   errors: {
     wrongCredentials: 'That e-mail and password don’t match. Check them, or get a sign-in link.',
     emailInUse: 'There is already an account with this e-mail. Sign in instead.',
@@ -8,6 +40,7 @@ export const auth = {
     rateLimited_one: 'Too many attempts. Try again in a minute.',
     rateLimited_other: 'Too many attempts. Try again in {{count}} minutes.',
     signInRequired: 'Sign in again to do this.',
+    invalidCode: 'That code is wrong or has expired. Check it, or ask for a new one.',
     codeFormat: 'Enter the 8 digits from the e-mail.',
   },
 } as const;

@@ -14,12 +14,16 @@ export async function fetchInviteCode(store: AppStore): Promise<string> {
 }
 
 export async function rotateInviteCode(store: AppStore): Promise<void> {
-  await store.services.serverFunctions.call('rotateInviteCode', { workspaceId: requireWorkspaceId(store) });
+  await store.services.serverFunctions.call('rotateInviteCode', {
+    workspaceId: requireWorkspaceId(store),
+  });
 }
 
 export function shareInviteCode(store: AppStore, code: string): Promise<void> {
   const workspace = selectMembership(store.getState())?.workspace.name ?? '';
-  return store.services.shareSheet.shareText(store.i18n.t('club.code.shareText', { workspace, code }));
+  return store.services.shareSheet.shareText(
+    store.i18n.t('club.code.shareText', { workspace, code }),
+  );
 }
 
 export async function fetchMemberInvites(store: AppStore): Promise<readonly MemberInvite[]> {
@@ -27,16 +31,29 @@ export async function fetchMemberInvites(store: AppStore): Promise<readonly Memb
   return (await store.services.serverFunctions.call('listMemberInvites', { workspaceId })).invites;
 }
 
-export async function inviteMember(store: AppStore, invite: Omit<FunctionInput<'inviteMember'>, 'workspaceId'>): Promise<void> {
-  await store.services.serverFunctions.call('inviteMember', { ...invite, workspaceId: requireWorkspaceId(store) });
+export async function inviteMember(
+  store: AppStore,
+  invite: Omit<FunctionInput<'inviteMember'>, 'workspaceId'>,
+): Promise<void> {
+  await store.services.serverFunctions.call('inviteMember', {
+    ...invite,
+    workspaceId: requireWorkspaceId(store),
+  });
 }
 
 export async function revokeMemberInvite(store: AppStore, email: string): Promise<void> {
-  await store.services.serverFunctions.call('revokeMemberInvite', { email, workspaceId: requireWorkspaceId(store) });
+  await store.services.serverFunctions.call('revokeMemberInvite', {
+    email,
+    workspaceId: requireWorkspaceId(store),
+  });
 }
 
 /** `member` is the version that the admin saw, so only the admin's own changes are sent. */
-export async function updateMember(store: AppStore, member: Member, { role, teamIds }: Pick<Member, 'role' | 'teamIds'>): Promise<void> {
+export async function updateMember(
+  store: AppStore,
+  member: Member,
+  { role, teamIds }: Pick<Member, 'role' | 'teamIds'>,
+): Promise<void> {
   const membership = await store.services.serverFunctions.call('updateMember', {
     workspaceId: member.workspaceId,
     userId: member.userId,
@@ -47,7 +64,10 @@ export async function updateMember(store: AppStore, member: Member, { role, team
   await saveMembership(store, membership);
 }
 
-export async function removeMember(store: AppStore, { workspaceId, userId }: Member): Promise<void> {
+export async function removeMember(
+  store: AppStore,
+  { workspaceId, userId }: Member,
+): Promise<void> {
   await store.services.serverFunctions.call('removeMember', { workspaceId, userId });
   const membership = selectMembership(store.getState());
   if (membership?.workspace.id !== workspaceId) return;

@@ -10,10 +10,16 @@ export function isAwaitingTeam({ role, teamIds }: Member): boolean {
 /** The members whom the user may see, themselves included, by role and then by name. */
 export const selectMembers = createSelector([selectMembership], (membership): readonly Member[] =>
   (membership ? [membership.member, ...membership.colleagues] : []).sort(
-    (left, right) => ROLES.indexOf(left.role) - ROLES.indexOf(right.role) || compareText(left.displayName, right.displayName),
+    (left, right) =>
+      ROLES.indexOf(left.role) - ROLES.indexOf(right.role) ||
+      compareText(left.displayName, right.displayName),
   ),
 );
 
-export const selectSortedMemberships = createSelector([(state) => state.account?.memberships], (memberships) =>
-  [...(memberships ?? [])].sort((left, right) => compareText(left.workspace.name, right.workspace.name)),
+export const selectSortedMemberships = createSelector(
+  [(state) => state.account?.memberships],
+  (memberships) =>
+    [...(memberships ?? [])].sort((left, right) =>
+      compareText(left.workspace.name, right.workspace.name),
+    ),
 );

@@ -7,7 +7,10 @@ import type { AppStore } from '../AppState';
 import { requireAccount } from './requireAccount';
 
 /** Returns the records of any of the user's workspaces, for reading. */
-export async function readRepository(store: AppStore, workspaceId: string): Promise<RecordRepository> {
+export async function readRepository(
+  store: AppStore,
+  workspaceId: string,
+): Promise<RecordRepository> {
   const { openWorkspace } = store.getState();
   if (openWorkspace?.workspaceId === workspaceId) return openWorkspace.repository;
   const { storage, generateId } = store.services;
@@ -17,11 +20,16 @@ export async function readRepository(store: AppStore, workspaceId: string): Prom
 
 export async function countPendingRecords(store: AppStore, workspaceId: string): Promise<number> {
   const repository = await readRepository(store, workspaceId);
-  return sumBy(COLLECTION_NAMES, (name) => repository.listEntries(name).filter((entry) => entry.isPending).length);
+  return sumBy(
+    COLLECTION_NAMES,
+    (name) => repository.listEntries(name).filter((entry) => entry.isPending).length,
+  );
 }
 
 /** Counts the unsynced records of every workspace, open or not. */
 export async function countAllPendingRecords(store: AppStore): Promise<number> {
   const { memberships } = requireAccount(store);
-  return sum(await Promise.all(memberships.map(({ workspace }) => countPendingRecords(store, workspace.id))));
+  return sum(
+    await Promise.all(memberships.map(({ workspace }) => countPendingRecords(store, workspace.id))),
+  );
 }

@@ -37,7 +37,10 @@ export async function joinWorkspace(
 }
 
 export function switchWorkspace(store: AppStore, workspaceId: string): Promise<void> {
-  return updateAccount(store, (account) => account && { ...account, activeWorkspaceId: workspaceId });
+  return updateAccount(
+    store,
+    (account) => account && { ...account, activeWorkspaceId: workspaceId },
+  );
 }
 
 /** Adds workspaces joined on another device, and updates the known ones. Sync detects a removal. */
@@ -46,7 +49,10 @@ export async function refreshMemberships(store: AppStore): Promise<void> {
   const { memberships } = await store.services.serverFunctions.call('listMemberships', {});
   await updateAccount(store, (account) => {
     if (account?.user.id !== userId) return account;
-    return { ...account, memberships: unionBy(memberships, account.memberships, ({ workspace }) => workspace.id) };
+    return {
+      ...account,
+      memberships: unionBy(memberships, account.memberships, ({ workspace }) => workspace.id),
+    };
   });
 }
 
@@ -71,6 +77,7 @@ export async function leaveWorkspace(store: AppStore, membership: Membership): P
   const { workspaceId, userId } = membership.member;
   await syncNow(store);
   await store.services.serverFunctions.call('removeMember', { workspaceId, userId });
-  if ((await countPendingRecords(store, workspaceId)) === 0) await discardWorkspace(store, workspaceId);
+  if ((await countPendingRecords(store, workspaceId)) === 0)
+    await discardWorkspace(store, workspaceId);
   else await saveMembership(store, { ...membership, colleagues: [], isRevoked: true });
 }

@@ -59,7 +59,7 @@ export async function createEmulatorStore(
       clock: createManualClock(Date.now()),
       ...options,
     }),
-    ...createBackendServices(firebaseApp),
+    ...createBackendServices(firebaseApp, () => crypto.randomUUID()),
     firebaseApp,
   };
   const store = createAppStore(services) as EmulatorStore;

@@ -1,7 +1,10 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { getDeletionOutcome, type DeletionOutcome } from '../../../domain/accounts/getDeletionOutcome';
+import {
+  getDeletionOutcome,
+  type DeletionOutcome,
+} from '../../../domain/accounts/getDeletionOutcome';
 import { AppError } from '../../../domain/errors/AppError';
 import type { Member } from '../../../schemas/account';
 import { deleteWorkspace } from '../membership/deleteWorkspace';
@@ -14,25 +17,43 @@ import { getSignInCodeReference } from './signInCodes';
 
 const MAX_SESSION_AGE_MS = 10 * millisecondsInMinute;
 
-export const updateDisplayName: Handler<'updateDisplayName'> = async ({ firestore }, { displayName }, { userId }) => {
+export const updateDisplayName: Handler<'updateDisplayName'> = async (
+  { firestore },
+  { displayName },
+  { userId },
+) => {
   const batch = firestore.batch();
-  for (const { ref } of (await queryUserMembers(firestore, userId).get()).docs) batch.update(ref, { displayName });
+  for (const { ref } of (await queryUserMembers(firestore, userId).get()).docs)
+    batch.update(ref, { displayName });
   await batch.commit();
   return {};
 };
 
-async function planDeletion(firestore: Firestore, member: Member): Promise<{ member: Member; outcome: DeletionOutcome }> {
+async function planDeletion(
+  firestore: Firestore,
+  member: Member,
+): Promise<{ member: Member; outcome: DeletionOutcome }> {
   const { docs } = await getMembersReference(firestore, member.workspaceId).get();
-  const outcome = getDeletionOutcome(docs.filter(({ id }) => id !== member.userId).map((snapshot) => snapshot.data()));
-  if (outcome === 'blocked') throw createLastAdminError((await readWorkspace(firestore, member.workspaceId)).name);
+  const outcome = getDeletionOutcome(
+    docs.filter(({ id }) => id !== member.userId).map((snapshot) => snapshot.data()),
+  );
+  if (outcome === 'blocked')
+    throw createLastAdminError((await readWorkspace(firestore, member.workspaceId)).name);
   return { member, outcome };
 }
 
 /** Checks every workspace before it deletes anything, and deletes the sign-in last, so it can be repeated. */
-export const deleteUserAccount: Handler<'deleteUserAccount'> = async (dependencies, _input, caller) => {
+export const deleteUserAccount: Handler<'deleteUserAccount'> = async (
+  dependencies,
+  _input,
+  caller,
+) => {
   const { auth, firestore, clock } = dependencies;
   if (clock.getTime() - caller.signedInAt > MAX_SESSION_AGE_MS)
-    throw new AppError(`Session is older than ${MAX_SESSION_AGE_MS} ms`, 'auth.errors.signInRequired');
+    throw new AppError(
+      `Session is older than ${MAX_SESSION_AGE_MS} ms`,
+      'auth.errors.signInRequired',
+    );
 
   const { docs } = await queryUserMembers(firestore, caller.userId).get();
   const plans = await Promise.all(docs.map((snapshot) => planDeletion(firestore, snapshot.data())));

@@ -10,7 +10,10 @@ export function renderSignInPage(query: unknown, t: TFunction): string {
   const link = accountContracts.redeemSignInCode.input.safeParse(query).data;
   if (!link) {
     return renderMailHtml(
-      { heading: t('mail.signInPage.incompleteHeading'), paragraphs: [t('mail.signInPage.incompleteInstructions')] },
+      {
+        heading: t('mail.signInPage.incompleteHeading'),
+        paragraphs: [t('mail.signInPage.incompleteInstructions')],
+      },
       t,
     );
   }
@@ -19,7 +22,10 @@ export function renderSignInPage(query: unknown, t: TFunction): string {
       heading: t('mail.signIn.heading'),
       paragraphs: [t('mail.signInPage.instructions')],
       code: formatSignInCode(link.code),
-      action: { label: t('mail.signInPage.action'), url: `${APP_URL_PREFIX}${SIGN_IN_PATH}?${new URLSearchParams(link)}` },
+      action: {
+        label: t('mail.signInPage.action'),
+        url: `${APP_URL_PREFIX}${SIGN_IN_PATH}?${new URLSearchParams(link)}`,
+      },
     },
     t,
   );

@@ -15,12 +15,19 @@ type SignInCode = {
   readonly attemptCount: number;
 };
 
-export function getSignInCodeReference(firestore: Firestore, email: string): DocumentReference<SignInCode> {
+export function getSignInCodeReference(
+  firestore: Firestore,
+  email: string,
+): DocumentReference<SignInCode> {
   return firestore.doc(`signInCodes/${hashText(email)}`) as DocumentReference<SignInCode>;
 }
 
 /** Replaces any earlier code of `email`. */
-export async function storeSignInCode({ firestore, clock }: Dependencies, email: string, code: string): Promise<void> {
+export async function storeSignInCode(
+  { firestore, clock }: Dependencies,
+  email: string,
+  code: string,
+): Promise<void> {
   const salt = randomUUID();
   await getSignInCodeReference(firestore, email).set({
     salt,
@@ -31,11 +38,16 @@ export async function storeSignInCode({ firestore, clock }: Dependencies, email:
 }
 
 /** Deletes the code and returns true when it is valid. A wrong code counts as an attempt. */
-export function consumeSignInCode({ firestore, clock }: Dependencies, email: string, code: string): Promise<boolean> {
+export function consumeSignInCode(
+  { firestore, clock }: Dependencies,
+  email: string,
+  code: string,
+): Promise<boolean> {
   const reference = getSignInCodeReference(firestore, email);
   return firestore.runTransaction(async (transaction) => {
     const stored = (await transaction.get(reference)).data();
-    if (!stored || stored.expiresAt <= clock.getTime() || stored.attemptCount >= MAX_ATTEMPT_COUNT) return false;
+    if (!stored || stored.expiresAt <= clock.getTime() || stored.attemptCount >= MAX_ATTEMPT_COUNT)
+      return false;
     const isValid = hashText(stored.salt + code) === stored.codeHash;
     if (isValid) transaction.delete(reference);
     else transaction.update(reference, { attemptCount: stored.attemptCount + 1 });

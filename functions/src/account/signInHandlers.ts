@@ -17,7 +17,11 @@ function getClientAddress({ rawRequest }: CallableRequest): string {
 }
 
 /** Never looks the account up, so neither the reply nor its timing reveals whether one exists. */
-export const requestSignInCode: Handler<'requestSignInCode', CallableRequest> = async (dependencies, { email }, request) => {
+export const requestSignInCode: Handler<'requestSignInCode', CallableRequest> = async (
+  dependencies,
+  { email },
+  request,
+) => {
   const { t, getFunctionUrl } = dependencies;
   const code = generateCode('0123456789', SIGN_IN_CODE_LENGTH);
   const url = `${getFunctionUrl('openSignInLink')}?${new URLSearchParams({ email, code })}`;
@@ -40,7 +44,10 @@ export const requestSignInCode: Handler<'requestSignInCode', CallableRequest> = 
 };
 
 /** Returns the account of a proven address, and locks out whoever registered it without proof. */
-async function claimAccount(auth: Auth, email: string): Promise<{ userId: string; wasPasswordRemoved: boolean }> {
+async function claimAccount(
+  auth: Auth,
+  email: string,
+): Promise<{ userId: string; wasPasswordRemoved: boolean }> {
   const user =
     (await auth.getUserByEmail(email).catch(ignoreMissingUser)) ??
     (await auth.createUser({ email, emailVerified: true }));
@@ -52,7 +59,10 @@ async function claimAccount(auth: Auth, email: string): Promise<{ userId: string
   return { userId: user.uid, wasPasswordRemoved: !user.emailVerified };
 }
 
-export const redeemSignInCode: Handler<'redeemSignInCode', CallableRequest> = async (dependencies, { email, code }) => {
+export const redeemSignInCode: Handler<'redeemSignInCode', CallableRequest> = async (
+  dependencies,
+  { email, code },
+) => {
   if (!(await consumeSignInCode(dependencies, email, code)))
     throw new AppError('code is wrong, used or expired', 'auth.errors.invalidCode');
   const { auth } = dependencies;

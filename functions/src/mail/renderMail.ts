@@ -1,8 +1,8 @@
 import { compact } from 'es-toolkit/array';
-import { escape } from 'es-toolkit/string';
 import type { TFunction } from 'i18next';
 
 import { THEME_COLORS } from '../../../constants/theme';
+import { html } from '../../../exports/html/html';
 
 /** All values are plain text. */
 export type MailContent = {
@@ -49,20 +49,23 @@ export function renderMailHtml(
   { heading, paragraphs, code, action, footnote }: MailContent,
   t: TFunction,
 ): string {
-  const blocks = compact([
-    `<h1 style="${STYLES.heading}">${escape(heading)}</h1>`,
-    ...paragraphs.map((paragraph) => `<p>${escape(paragraph)}</p>`),
-    code && `<p style="${STYLES.code}">${escape(code)}</p>`,
-    action &&
-      `<a href="${escape(action.url)}" style="${STYLES.action}">${escape(action.label)}</a>`,
-    footnote && `<p style="${STYLES.footnote}">${escape(footnote)}</p>`,
-  ]);
-  return `<!doctype html>
-<html lang="en">
-<head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${escape(heading)}</title></head>
-<body style="${STYLES.body}"><div style="${STYLES.card}">
-<div style="${STYLES.brand}">${escape(t('common.appName'))}</div>
-<div style="${STYLES.content}">${blocks.join('\n')}</div>
-</div></body>
-</html>`;
+  const content = html` <h1 style="${STYLES.heading}">${heading}</h1>
+    ${paragraphs.map((paragraph) => html`<p>${paragraph}</p>`)}
+    ${code && html`<p style="${STYLES.code}">${code}</p>`}
+    ${action && html`<a href="${action.url}" style="${STYLES.action}">${action.label}</a>`}
+    ${footnote && html`<p style="${STYLES.footnote}">${footnote}</p>`}`;
+  return html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width,initial-scale=1" />
+        <title>${heading}</title>
+      </head>
+      <body style="${STYLES.body}">
+        <div style="${STYLES.card}">
+          <div style="${STYLES.brand}">${t('common.appName')}</div>
+          <div style="${STYLES.content}">${content}</div>
+        </div>
+      </body>
+    </html>`.text;
 }

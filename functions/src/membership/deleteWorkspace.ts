@@ -1,7 +1,13 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { getInviteCodesReference } from './inviteCodes';
-import { getMemberReference, getMembersReference, getWorkspaceReference, MINIMAL_ACCESS, type MemberAddress } from './members';
+import {
+  getMemberReference,
+  getMembersReference,
+  getWorkspaceReference,
+  MINIMAL_ACCESS,
+  type MemberAddress,
+} from './members';
 
 /**
  * Deletes a workspace with everything in it. All access ends first, and the member at `address` is
@@ -12,8 +18,12 @@ export async function deleteWorkspace(firestore: Firestore, address: MemberAddre
   const members = getMembersReference(firestore, address.workspaceId);
   const lastMember = getMemberReference(firestore, address);
   await firestore.runTransaction(async (transaction) => {
-    const invites = await transaction.get(getInviteCodesReference(firestore).where('workspaceId', '==', address.workspaceId));
-    const otherMembers = (await transaction.get(members)).docs.filter(({ id }) => id !== lastMember.id);
+    const invites = await transaction.get(
+      getInviteCodesReference(firestore).where('workspaceId', '==', address.workspaceId),
+    );
+    const otherMembers = (await transaction.get(members)).docs.filter(
+      ({ id }) => id !== lastMember.id,
+    );
     for (const { ref } of [...invites.docs, ...otherMembers]) transaction.delete(ref);
     transaction.update(lastMember, MINIMAL_ACCESS);
   });

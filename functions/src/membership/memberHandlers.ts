@@ -6,10 +6,20 @@ import { getCollectionPath } from '../../../domain/records/recordDocuments';
 import type { Member } from '../../../schemas/account';
 import { COLLECTION_NAMES, COLLECTIONS } from '../../../schemas/collections';
 import type { Handler } from '../shared/defineCallable';
-import { getMemberReference, MINIMAL_ACCESS, readMembership, requireMember, type MemberAddress } from './members';
+import {
+  getMemberReference,
+  MINIMAL_ACCESS,
+  readMembership,
+  requireMember,
+  type MemberAddress,
+} from './members';
 import { revokeAdminRights } from './revokeAdminRights';
 
-async function readMember(firestore: Firestore, transaction: Transaction, address: MemberAddress): Promise<Member> {
+async function readMember(
+  firestore: Firestore,
+  transaction: Transaction,
+  address: MemberAddress,
+): Promise<Member> {
   const member = (await transaction.get(getMemberReference(firestore, address))).data();
   if (member) return member;
   throw new AppError(`userId ${address.userId} is not a member`, 'club.errors.memberGone');
@@ -22,7 +32,8 @@ export const updateMember: Handler<'updateMember'> = async ({ firestore }, input
   await firestore.runTransaction(async (transaction) => {
     await requireMember(firestore, callerAddress, ['admin'], transaction);
     const member = await readMember(firestore, transaction, input);
-    if (member.role === 'admin' && role !== 'admin') await revokeAdminRights(firestore, transaction, member);
+    if (member.role === 'admin' && role !== 'admin')
+      await revokeAdminRights(firestore, transaction, member);
     transaction.update(getMemberReference(firestore, member), {
       role,
       teamIds: difference(union(member.teamIds, addedTeamIds), removedTeamIds),
@@ -32,15 +43,29 @@ export const updateMember: Handler<'updateMember'> = async ({ firestore }, input
 };
 
 /** Gives the member's library, sessions and reports to newOwnerId. Team records stay as they are. */
-async function transferRecords(firestore: Firestore, { workspaceId, userId }: MemberAddress, newOwnerId: string): Promise<void> {
+async function transferRecords(
+  firestore: Firestore,
+  { workspaceId, userId }: MemberAddress,
+  newOwnerId: string,
+): Promise<void> {
   const snapshots = await Promise.all(
     COLLECTION_NAMES.filter((name) => COLLECTIONS[name].ownership === 'creator').map((name) =>
-      firestore.collection(getCollectionPath(workspaceId, name)).where('ownerId', '==', userId).select().get(),
+      firestore
+        .collection(getCollectionPath(workspaceId, name))
+        .where('ownerId', '==', userId)
+        .select()
+        .get(),
     ),
   );
-  const changes = { ownerId: newOwnerId, revision: FieldValue.increment(1), updatedAt: FieldValue.serverTimestamp() };
+  const changes = {
+    ownerId: newOwnerId,
+    revision: FieldValue.increment(1),
+    updatedAt: FieldValue.serverTimestamp(),
+  };
   const writer = firestore.bulkWriter();
-  const writes = snapshots.flatMap(({ docs }) => docs.map(({ ref }) => writer.update(ref, changes)));
+  const writes = snapshots.flatMap(({ docs }) =>
+    docs.map(({ ref }) => writer.update(ref, changes)),
+  );
   await Promise.all([...writes, writer.close()]);
 }
 
@@ -52,8 +77,13 @@ export const removeMember: Handler<'removeMember'> = async ({ firestore }, addre
   const isLeaving = address.userId === caller.userId;
   const reference = getMemberReference(firestore, address);
   const successor = await firestore.runTransaction(async (transaction) => {
-    if (!isLeaving) await requireMember(firestore, { ...address, userId: caller.userId }, ['admin'], transaction);
-    const admin = await revokeAdminRights(firestore, transaction, await readMember(firestore, transaction, address));
+    if (!isLeaving)
+      await requireMember(firestore, { ...address, userId: caller.userId }, ['admin'], transaction);
+    const admin = await revokeAdminRights(
+      firestore,
+      transaction,
+      await readMember(firestore, transaction, address),
+    );
     transaction.update(reference, MINIMAL_ACCESS);
     return admin;
   });

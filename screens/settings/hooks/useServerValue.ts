@@ -1,0 +1,41 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+
+import { useAppState, useAppStore } from '../../../hooks/useAppStore';
+import type { AppStore } from '../../../state/AppState';
+
+export type ServerValue<Value> = {
+  /** The newest value that loaded, or null before the first. */
+  readonly value: Value | null;
+  readonly hasFailed: boolean;
+  readonly reload: () => Promise<void>;
+};
+
+/** Calls fetchValue, which must be stable, whenever the screen gains focus or the device reconnects. */
+export function useServerValue<Value>(
+  fetchValue: (store: AppStore) => Promise<Value>,
+): ServerValue<Value> {
+  const store = useAppStore();
+  const isOnline = useAppState((state) => state.isOnline);
+  const [value, setValue] = useState<Value | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  const latestRequestId = useRef(0);
+
+  const reload = useCallback(async () => {
+    const requestId = ++latestRequestId.current;
+    setHasFailed(false);
+    try {
+      const fetchedValue = await fetchValue(store);
+      if (requestId === latestRequestId.current) setValue(fetchedValue);
+    } catch {
+      if (requestId === latestRequestId.current) setHasFailed(true);
+    }
+  }, [fetchValue, store]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isOnline) void reload();
+    }, [isOnline, reload]),
+  );
+  return { value, hasFailed, reload };
+}
