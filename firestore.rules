@@ -317,8 +317,14 @@ service cloud.firestore {
       }
 
       match /teams/{documentId} {
+        // Otherwise a coach could register the id of an admin's team, and so be assigned to it.
+        function isRegistered(teamId) {
+          return teamId in getMember().teamIds
+            || exists(/databases/$(database)/documents/workspaces/$(workspaceId)/teamRegistrations/$(teamId));
+        }
         allow read: if canAccessTeam(resource.data);
         allow create, update: if canWriteTeamRecord('teams', documentId, ['teamId'])
+          && (!isNewOriginal(documentId) || isRegistered(documentId))
           && isValidTeam(request.resource.data);
       }
 

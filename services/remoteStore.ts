@@ -37,7 +37,7 @@ export type RemoteStore = {
 
 const MESSAGE_KEYS = {
   refused: 'common.errors.notAllowed',
-  unauthenticated: 'sync.errors.signInRequired',
+  unauthenticated: 'auth.errors.signInRequired',
   unavailable: 'common.errors.offline',
   timeout: 'common.errors.timeout',
 } as const;
@@ -57,4 +57,28 @@ export class RemoteStoreError extends AppError {
 
 export function isRemoteFailure(error: unknown, failure: RemoteFailure): boolean {
   return error instanceof RemoteStoreError && error.failure === failure;
+}
+
+export const DEFAULT_PAGE_SIZE = 500;
+
+/** Resolves to the unvalidated data of every document that matches `query`. */
+export async function readAllDocuments(
+  remoteStore: RemoteStore,
+  query: RemoteQuery,
+): Promise<unknown[]> {
+  let page = await remoteStore.queryDocuments(query, DEFAULT_PAGE_SIZE);
+  const documents = [...page.documents];
+  while (page.readNextPage) {
+    page = await page.readNextPage();
+    documents.push(...page.documents);
+  }
+  return documents.map(({ data }) => data);
+}
+
+/** Resolves to null when the server refuses `request`. */
+export function catchRefusal<Result>(request: Promise<Result>): Promise<Result | null> {
+  return request.catch((error) => {
+    if (isRemoteFailure(error, 'refused')) return null;
+    throw error;
+  });
 }

@@ -8,7 +8,7 @@ import { createFakeAuth } from './createFakeAuth';
 import { createFakeBilling } from './createFakeBilling';
 import { createFakeServerFunctions } from './createFakeServerFunctions';
 import { createMemoryMediaStore } from './createMemoryMediaStore';
-import { createMemoryRemoteStore } from './createMemoryRemoteStore';
+import { assignTeam, createMemoryRemoteStore } from './createMemoryRemoteStore';
 
 export type StandInServices = DeviceStandIns & {
   readonly auth: ReturnType<typeof createFakeAuth>;
@@ -23,11 +23,17 @@ export function createStandInServices(
   account: Account | null,
   options: DeviceStandInOptions = {},
 ): StandInServices {
+  const remoteStore = createMemoryRemoteStore(account);
+  const serverFunctions = createFakeServerFunctions();
+  serverFunctions.handlers.registerTeam = (input) => {
+    assignTeam(remoteStore, account?.user.id ?? '', input);
+    return {};
+  };
   return {
     ...createDeviceStandIns(options),
     auth: createFakeAuth(account),
-    remoteStore: createMemoryRemoteStore(account),
-    serverFunctions: createFakeServerFunctions(),
+    remoteStore,
+    serverFunctions,
     mediaStore: createMemoryMediaStore(),
     billing: createFakeBilling(),
   };

@@ -4,8 +4,8 @@ export const sync = {
     syncing: 'Syncing…',
     offline: 'Offline',
     waiting: '{{count}} waiting',
+    refused: '{{count}} not synced',
     failed: 'Not synced',
     signInRequired: 'Sign in to sync',
   },
-  errors: { signInRequired: 'Sign in again to continue.' },
 } as const;

@@ -1,5 +1,5 @@
-import { getEditTime } from '../../domain/records/versions';
 import { COLLECTIONS, type CollectionName, type SyncedRecord } from '../../schemas/collections';
+import { mergeDuplicates } from './mergeDuplicates';
 import { decodePage, encodePage } from './pageCodec';
 import type { RecordEntry } from './recordEntry';
 
@@ -10,31 +10,52 @@ type Page = { readonly key: string; readonly entries: Map<string, RecordEntry> }
  * A new page gets a random key, so a page that failed to load is never overwritten.
  */
 export class PageTable {
+  readonly unreadableKeys: string[] = [];
+
   private readonly pageByRecordId = new Map<string, Page>();
+  private readonly pendingEntries = new Map<string, RecordEntry>();
   private readonly dirtyPages = new Set<Page>();
+  private duplicates: { readonly page: Page; readonly entry: RecordEntry }[] = [];
   private lastPage: Page | null = null;
 
   constructor(
-    private readonly collection: CollectionName,
+    readonly collection: CollectionName,
     private readonly keyPrefix: string,
     private readonly generateId: () => string,
   ) {}
 
-  /** Returns false when `text` is unreadable. */
-  loadPage(key: string, text: string | null): boolean {
+  loadPage(key: string, text: string | null): void {
     const entries = text === null ? null : decodePage(text);
-    if (entries === null) return false;
+    if (entries === null) {
+      this.unreadableKeys.push(key);
+      return;
+    }
     const page: Page = { key, entries: new Map() };
     for (const entry of entries) {
-      // A record is in two pages when it was pulled again while its first page was unreadable.
-      const duplicate = this.get(entry.record.id);
-      if (duplicate && getEditTime(duplicate.record) >= getEditTime(entry.record)) continue;
-      if (duplicate) this.remove(entry.record.id);
-      page.entries.set(entry.record.id, entry);
-      this.pageByRecordId.set(entry.record.id, page);
+      if (this.pageByRecordId.has(entry.record.id)) {
+        page.entries.set(entry.record.id, entry);
+        this.duplicates.push({ page, entry });
+      } else {
+        this.setEntry(page, entry);
+      }
     }
     if (!this.lastPage || page.entries.size < this.lastPage.entries.size) this.lastPage = page;
-    return true;
+  }
+
+  /** Merges records that were loaded twice. Each step is stored before the one that drops data. */
+  async resolveDuplicates(flush: () => Promise<void>): Promise<void> {
+    for (const { page, entry } of this.duplicates.splice(0)) {
+      const { id } = entry.record;
+      const { merged, copy } = mergeDuplicates(this.collection, this.get(id) as RecordEntry, entry);
+      if (copy && !this.get(copy.record.id)) {
+        this.put(copy);
+        await flush();
+      }
+      this.put(merged);
+      await flush();
+      page.entries.delete(id);
+      this.dirtyPages.add(page);
+    }
   }
 
   get(id: string): RecordEntry | undefined {
@@ -45,14 +66,17 @@ export class PageTable {
     return Array.from(this.pageByRecordId, ([id, page]) => page.entries.get(id) as RecordEntry);
   }
 
+  listPending(): RecordEntry[] {
+    return [...this.pendingEntries.values()];
+  }
+
   listRecords(): SyncedRecord[] {
     return this.list().map((entry) => entry.record);
   }
 
   put(entry: RecordEntry): void {
     const page = this.pageByRecordId.get(entry.record.id) ?? this.getOpenPage();
-    page.entries.set(entry.record.id, entry);
-    this.pageByRecordId.set(entry.record.id, page);
+    this.setEntry(page, entry);
     this.dirtyPages.add(page);
   }
 
@@ -61,6 +85,7 @@ export class PageTable {
     if (!page) return;
     page.entries.delete(id);
     this.pageByRecordId.delete(id);
+    this.pendingEntries.delete(id);
     this.dirtyPages.add(page);
   }
 
@@ -72,6 +97,14 @@ export class PageTable {
       key,
       entries.size === 0 ? null : encodePage(this.collection, [...entries.values()]),
     ]);
+  }
+
+  private setEntry(page: Page, entry: RecordEntry): void {
+    const { id } = entry.record;
+    page.entries.set(id, entry);
+    this.pageByRecordId.set(id, page);
+    if (entry.isPending) this.pendingEntries.set(id, entry);
+    else this.pendingEntries.delete(id);
   }
 
   private getOpenPage(): Page {

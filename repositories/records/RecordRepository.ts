@@ -1,14 +1,19 @@
 import { groupBy } from 'es-toolkit/array';
-import { z } from 'zod';
+import { isEqual } from 'es-toolkit/predicate';
 
 import { summarizeMatch } from '../../domain/matches/summarizeMatch';
-import type { CollectionName, MatchStat, SyncedRecord } from '../../schemas/collections';
-import { matchSummarySchema } from '../../schemas/matchSummary';
+import type { CollectionName, MatchStat } from '../../schemas/collections';
 import type { KeyValueStorage } from '../../services/keyValueStorage';
-import { parseJsonValue } from '../jsonValues';
+import { CheckpointStore } from './CheckpointStore';
 import { PageTable } from './PageTable';
 import { readValues } from './readValues';
-import type { EntryChange, RecordEntry } from './recordEntry';
+import {
+  getRecordAddress,
+  type EntryChange,
+  type RecordAddress,
+  type RecordEntry,
+} from './recordEntry';
+import { decodeSummary, encodeSummary } from './summaryCodec';
 import {
   applyRecordChanges,
   EMPTY_SNAPSHOT,
@@ -18,15 +23,6 @@ import {
 } from './workspaceSnapshot';
 import { WriteQueue, type StorageChanges } from './WriteQueue';
 
-const cachedSummarySchema = z.object({ summary: matchSummarySchema, hasPendingStats: z.boolean() });
-
-/** Locates a record. `matchId` is required for stats. */
-export type RecordAddress<Name extends CollectionName = CollectionName> = {
-  readonly collection: Name;
-  readonly id: string;
-  readonly matchId?: string;
-};
-
 export type RecordRepositoryOptions = {
   readonly storage: KeyValueStorage;
   readonly keyPrefix: string;
@@ -35,16 +31,17 @@ export type RecordRepositoryOptions = {
 
 /**
  * One user's records of one workspace. A write changes `snapshot` at once and reaches storage in
- * the background. Keys under keyPrefix: {collection}/{pageId}, stats/{matchId}/{pageId} and
- * summaries/{matchId}.
+ * the background. Keys under keyPrefix: {collection}/{pageId}, stats/{matchId}/{pageId},
+ * summaries/{matchId} and checkpoint.
  */
 export class RecordRepository {
   snapshot: WorkspaceSnapshot = EMPTY_SNAPSHOT;
+  readonly checkpoint: CheckpointStore;
 
   private readonly tables: Record<ResidentCollection, PageTable>;
   private readonly statTables = new Map<string, PageTable>();
   private readonly statLoads = new Map<string, Promise<void>>();
-  private unloadedStatKeys: Record<string, string[]> = {};
+  private storedStatKeys: Record<string, string[]> = {};
   private readonly changedMatchIds = new Set<string>();
   private readonly listeners = new Set<() => void>();
   private readonly writeQueue: WriteQueue;
@@ -54,6 +51,9 @@ export class RecordRepository {
       RESIDENT_COLLECTIONS.map((name) => [name, this.createTable(name, name)]),
     ) as Record<ResidentCollection, PageTable>;
     this.writeQueue = new WriteQueue(options.storage, () => this.takeStorageChanges());
+    this.checkpoint = new CheckpointStore(options.storage, `${options.keyPrefix}checkpoint`, () =>
+      this.flush(),
+    );
   }
 
   static async open(options: RecordRepositoryOptions): Promise<RecordRepository> {
@@ -81,6 +81,17 @@ export class RecordRepository {
         ? [...this.statTables.values()]
         : [this.tables[collection as ResidentCollection]];
     return tables.flatMap((table) => table.list()) as RecordEntry<Name>[];
+  }
+
+  listPendingChanges(): EntryChange[] {
+    return [...Object.values(this.tables), ...this.statTables.values()].flatMap((table) =>
+      table.listPending().map((entry) => ({ collection: table.collection, entry })),
+    );
+  }
+
+  /** Returns every match that may have stats on this device, loaded or not. */
+  listStatMatchIds(): string[] {
+    return [...new Set([...Object.keys(this.storedStatKeys), ...this.statTables.keys()])];
   }
 
   putEntries(changes: readonly EntryChange[]): void {
@@ -120,19 +131,23 @@ export class RecordRepository {
     const { storage, keyPrefix } = this.options;
     const getSegment = (key: string, index: number): string =>
       key.slice(keyPrefix.length).split('/')[index] ?? '';
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+    const [allKeys] = await Promise.all([storage.getAllKeys(), this.checkpoint.load()]);
+    const keys = allKeys.filter((key) => key.startsWith(keyPrefix));
     const keysByDirectory = groupBy(keys, (key) => getSegment(key, 0));
 
     await Promise.all(
       RESIDENT_COLLECTIONS.map(async (collection) => {
         const table = this.tables[collection];
         await this.loadPages(table, keysByDirectory[collection] ?? []);
+        // flush() reports a failure through snapshot.hasFailedWrite.
+        await table.resolveDuplicates(() => this.flush()).catch(() => {});
         const records = new Map(table.listRecords().map((record) => [record.id, record]));
         this.snapshot = applyRecordChanges(this.snapshot, collection, records);
       }),
     );
-    this.unloadedStatKeys = groupBy(keysByDirectory.stats ?? [], (key) => getSegment(key, 1));
-    await this.loadSummaries(Object.keys(this.unloadedStatKeys));
+    this.updateUnregisteredTeamIds();
+    this.storedStatKeys = groupBy(keysByDirectory.stats ?? [], (key) => getSegment(key, 1));
+    await this.loadSummaries(Object.keys(this.storedStatKeys));
   }
 
   /** Reads the stats only of matches whose summary is missing or whose stats await a push. */
@@ -146,32 +161,43 @@ export class RecordRepository {
     const matchSummaries = new Map(this.snapshot.matchSummaries);
     const matchIdsToLoad: string[] = [];
     for (const matchId of matchIds) {
-      const cached = parseJsonValue(
-        texts.get(this.getSummaryKey(matchId)) ?? '',
-        cachedSummarySchema,
-      );
-      if (cached && !cached.hasPendingStats) matchSummaries.set(matchId, cached.summary);
-      else matchIdsToLoad.push(matchId);
-      if (!cached) this.changedMatchIds.add(matchId);
+      const cached = decodeSummary(texts.get(this.getSummaryKey(matchId)) ?? '');
+      if (!cached || cached.hasPendingStats) matchIdsToLoad.push(matchId);
+      else if (cached.summary) matchSummaries.set(matchId, cached.summary);
     }
     this.snapshot = { ...this.snapshot, matchSummaries };
     await Promise.all(matchIdsToLoad.map((matchId) => this.loadStats(matchId)));
+    for (const matchId of matchIdsToLoad) this.changedMatchIds.add(matchId);
   }
 
   private async readStats(matchId: string): Promise<void> {
     const table = this.createTable('stats', `stats/${matchId}`);
-    await this.loadPages(table, this.unloadedStatKeys[matchId] ?? []);
+    await this.loadPages(table, this.storedStatKeys[matchId] ?? []);
     this.statTables.set(matchId, table);
+    const flushTable = (): Promise<void> => {
+      this.changedMatchIds.add(matchId);
+      this.publish(this.computeStatChanges([matchId]));
+      return this.flush();
+    };
+    await table.resolveDuplicates(flushTable).catch(() => {});
     this.publish(this.computeStatChanges([matchId]));
   }
 
   private async loadPages(table: PageTable, keys: readonly string[]): Promise<void> {
-    const values = await readValues(this.options.storage, keys);
-    const failureCount = values.filter(([key, text]) => !table.loadPage(key, text)).length;
-    this.snapshot = {
-      ...this.snapshot,
-      unreadableKeyCount: this.snapshot.unreadableKeyCount + failureCount,
-    };
+    for (const [key, text] of await readValues(this.options.storage, keys))
+      table.loadPage(key, text);
+    const addedCount = this.checkpoint.trackPages(table.collection, keys, table.unreadableKeys);
+    const unreadableKeyCount = this.snapshot.unreadableKeyCount + addedCount;
+    this.snapshot = { ...this.snapshot, unreadableKeyCount };
+  }
+
+  private updateUnregisteredTeamIds(): void {
+    const unregisteredTeamIds = this.tables.teams
+      .listPending()
+      .filter((entry) => entry.isUnregistered)
+      .map((entry) => entry.record.id);
+    if (isEqual(unregisteredTeamIds, this.snapshot.unregisteredTeamIds)) return;
+    this.snapshot = { ...this.snapshot, unregisteredTeamIds };
   }
 
   private publishChanges(addresses: readonly RecordAddress[]): void {
@@ -183,6 +209,7 @@ export class RecordRepository {
       );
       if (changes) this.snapshot = applyRecordChanges(this.snapshot, collection, new Map(changes));
     }
+    if (addressesByCollection.teams) this.updateUnregisteredTeamIds();
     const matchIds = new Set(addressesByCollection.stats?.map(({ matchId }) => matchId as string));
     for (const matchId of matchIds) this.changedMatchIds.add(matchId);
     this.publish(matchIds.size > 0 ? this.computeStatChanges(matchIds) : {});
@@ -215,12 +242,7 @@ export class RecordRepository {
       values: tables.flatMap((table) => table.takeChangedPages()),
       cachedValues: matchIds.map((matchId) => [
         this.getSummaryKey(matchId),
-        JSON.stringify({
-          summary: this.snapshot.matchSummaries.get(matchId),
-          hasPendingStats: this.getStatTable(matchId)
-            .list()
-            .some((entry) => entry.isPending),
-        }),
+        encodeSummary(this.snapshot.matchSummaries.get(matchId), this.getStatTable(matchId)),
       ]),
     };
   }
@@ -252,8 +274,4 @@ export class RecordRepository {
   private getSummaryKey(matchId: string): string {
     return `${this.options.keyPrefix}summaries/${matchId}`;
   }
-}
-
-export function getRecordAddress(collection: CollectionName, record: SyncedRecord): RecordAddress {
-  return { collection, id: record.id, matchId: 'matchId' in record ? record.matchId : undefined };
 }

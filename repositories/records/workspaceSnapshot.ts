@@ -24,6 +24,9 @@ export type WorkspaceSnapshot = {
   readonly statsByMatchId: ReadonlyMap<string, readonly MatchStat[]>;
   /** Has no entry for a match without stats. */
   readonly matchSummaries: ReadonlyMap<string, MatchSummary>;
+  /** The teams created on this device that the server does not know yet, deleted ones included. */
+  readonly unregisteredTeamIds: readonly string[];
+  /** The stored values that became unreadable since the last sync. */
   readonly unreadableKeyCount: number;
   readonly hasFailedWrite: boolean;
 };
@@ -39,6 +42,7 @@ export const EMPTY_SNAPSHOT: WorkspaceSnapshot = {
   deletedRecords: createEmptyRecordMaps(),
   statsByMatchId: new Map(),
   matchSummaries: new Map(),
+  unregisteredTeamIds: [],
   unreadableKeyCount: 0,
   hasFailedWrite: false,
 };

@@ -11,17 +11,10 @@ export function selectMembership({ account }: AppState): Membership | null {
 
 /** The member's teamIds, plus the teams created on this device that await registration. */
 export const selectActor = createSelector(
-  [selectMembership, (state) => state.records.teams, (state) => state.openWorkspace],
-  (membership, teams, openWorkspace): Actor => {
-    if (!membership || !openWorkspace) return { userId: '', role: 'scorer', teamIds: [] };
+  [selectMembership, (state) => state.unregisteredTeamIds],
+  (membership, unregisteredTeamIds): Actor => {
+    if (!membership) return { userId: '', role: 'scorer', teamIds: [] };
     const { userId, role, teamIds } = membership.member;
-    const unregisteredTeamIds = [...teams.values()]
-      .filter(
-        ({ id, createdBy }) =>
-          createdBy === userId &&
-          openWorkspace.repository.getEntry({ collection: 'teams', id })?.revision === 0,
-      )
-      .map((team) => team.id);
     return { userId, role, teamIds: [...new Set([...teamIds, ...unregisteredTeamIds])] };
   },
 );

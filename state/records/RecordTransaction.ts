@@ -3,8 +3,12 @@ import { pick } from 'es-toolkit/object';
 import { AppError } from '../../domain/errors/AppError';
 import { canWriteRecord, type Actor } from '../../domain/permissions/permissions';
 import { buildRecord, editRecord, type EditContext } from '../../domain/records/editRecord';
-import type { EntryChange, RecordEntry } from '../../repositories/records/recordEntry';
-import type { RecordAddress, RecordRepository } from '../../repositories/records/RecordRepository';
+import type {
+  EntryChange,
+  RecordAddress,
+  RecordEntry,
+} from '../../repositories/records/recordEntry';
+import type { RecordRepository } from '../../repositories/records/RecordRepository';
 import {
   COLLECTIONS,
   type CollectionName,
@@ -44,9 +48,10 @@ export class RecordTransaction {
 
     const record = buildRecord(id, validFields, this.context) as RecordOf<Name>;
     this.assertWritable(collection, record, true);
-    if (collection === 'teams')
-      this.actor = { ...this.actor, teamIds: [...this.actor.teamIds, id] };
-    return this.stage(collection, { record, isPending: true, revision: 0 });
+    const entry = { record, isPending: true, revision: 0 };
+    if (collection !== 'teams') return this.stage(collection, entry);
+    this.actor = { ...this.actor, teamIds: [...this.actor.teamIds, id] };
+    return this.stage(collection, { ...entry, isUnregistered: true });
   }
 
   update<Name extends CollectionName>(
@@ -79,7 +84,12 @@ export class RecordTransaction {
     const record = editRecord(entry.record, changes, this.context);
     if (record === entry.record) return record;
     this.assertWritable(address.collection, record, false);
-    return this.stage(address.collection, { ...entry, record, isPending: true });
+    return this.stage(address.collection, {
+      ...entry,
+      record,
+      isPending: true,
+      refusal: undefined,
+    });
   }
 
   private stage<Name extends CollectionName>(

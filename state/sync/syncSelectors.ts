@@ -1,15 +1,19 @@
-import { createSelector } from '../createSelector';
+import type { AppState } from '../AppState';
 
-export type SyncSummary = {
-  readonly kind: 'synced' | 'syncing' | 'offline' | 'waiting' | 'failed' | 'signInRequired';
-  readonly count: number;
-};
+export type SyncPhase =
+  'synced' | 'syncing' | 'offline' | 'waiting' | 'refused' | 'failed' | 'signInRequired';
 
-export const selectSyncSummary = createSelector(
-  [(state) => state.isOnline, (state) => state.sync],
-  (isOnline, { status, pendingCount: count }): SyncSummary => {
-    if (!isOnline) return { kind: 'offline', count };
-    if (status !== 'idle') return { kind: status, count };
-    return { kind: count > 0 ? 'waiting' : 'synced', count };
-  },
-);
+/** The pending records that the next push will send. */
+export function selectWaitingCount({ sync }: AppState): number {
+  return sync.pendingCount - sync.refusedChanges.length;
+}
+
+/** A routine pull stays 'synced', so that labels do not flicker every minute. */
+export function selectSyncPhase(state: AppState): SyncPhase {
+  const { status, refusedChanges, lastSyncedAt } = state.sync;
+  if (!state.isOnline) return 'offline';
+  if (status === 'failed' || status === 'signInRequired') return status;
+  if (selectWaitingCount(state) > 0) return status === 'syncing' ? 'syncing' : 'waiting';
+  if (refusedChanges.length > 0) return 'refused';
+  return lastSyncedAt === null ? 'syncing' : 'synced';
+}

@@ -1,11 +1,21 @@
+import type { EntryChange } from '../../repositories/records/recordEntry';
+import type { PullProgress } from '../../sync/pullRecords';
+import type { SyncStatus } from '../../sync/SyncEngine';
+
 export type SyncState = {
-  readonly status: 'idle' | 'syncing' | 'failed' | 'signInRequired';
+  readonly status: SyncStatus;
+  /** The records with edits that the server lacks, refused ones included. */
   readonly pendingCount: number;
+  readonly refusedChanges: readonly EntryChange[];
   readonly lastSyncedAt: number | null;
+  /** Set while a workspace is pulled to this device for the first time. */
+  readonly firstSyncProgress: PullProgress | null;
 };
 
 export const INITIAL_SYNC_STATE: SyncState = {
   status: 'idle',
   pendingCount: 0,
+  refusedChanges: [],
   lastSyncedAt: null,
+  firstSyncProgress: null,
 };
