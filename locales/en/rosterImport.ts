@@ -1,1 +1,64 @@
-export const rosterImport = {} as const;
+export const rosterImport = {
+  source: {
+    title: 'Bring your squad in',
+    message:
+      'Names are enough. Shirt numbers, positions, birth dates and parents’ contacts come along if they are there. You check everything before it is saved.',
+    chooseFile: 'Choose a CSV file',
+    fileHint: 'From Excel, Numbers or Google Sheets, up to {{maxRowCount}} rows',
+    pasteLabel: 'Or paste rows from a spreadsheet',
+    pasteExample: '7, Alex Carter, FW\n4, Sam Rivera, DF',
+    preview: 'Check players',
+  },
+  columns: {
+    title: 'Columns',
+    summary: '{{importedCount}} of {{total}} imported',
+    unnamed: 'Column {{columnNumber}}',
+    missingName: 'Choose the column that holds the players’ names.',
+  },
+  fields: {
+    ignored: 'Not imported',
+    fullName: 'Full name',
+    firstName: 'First name',
+    lastName: 'Last name',
+    number: 'Shirt number',
+    position: 'Position',
+    birthDate: 'Date of birth',
+    contactName: 'Contact {{slot}} name',
+    contactEmail: 'Contact {{slot}} e-mail',
+    contactPhone: 'Contact {{slot}} phone',
+  },
+  dateQuestion: 'Which date is {{text}}?',
+  dateHint: 'The other birth dates are read the same way.',
+  players: 'Players',
+  kinds: {
+    updated: 'Already in the team. Missing details are added.',
+    unchanged: 'Already in the team',
+  },
+  unnamedContact: 'Contact',
+  problemCount_one: '{{count}} row has a note below. Check it before you import.',
+  problemCount_other: '{{count}} rows have notes below. Check them before you import.',
+  problems: {
+    notPlayer: 'Row {{rowNumber}}: “{{value}}” doesn’t look like a player, and is skipped.',
+    missingName: 'Row {{rowNumber}}: “{{value}}” has no name, and is skipped.',
+    repeatedRow: 'Row {{rowNumber}}: {{value}} is listed again, and is added once.',
+    extraCells: 'Row {{rowNumber}}: “{{value}}” is beyond the last column. Check this player.',
+    textTooLong: 'Row {{rowNumber}}: the text is too long, and is saved as “{{savedValue}}”.',
+    numberChanged: 'Row {{rowNumber}}: shirt “{{value}}” is saved as {{savedValue}}.',
+    invalidNumber:
+      'Row {{rowNumber}}: shirt “{{value}}” isn’t a number from 0 to 99, and is left out.',
+    invalidDate: 'Row {{rowNumber}}: “{{value}}” isn’t a full date of birth, and is left out.',
+    invalidEmail: 'Row {{rowNumber}}: “{{value}}” isn’t an e-mail address, and is left out.',
+    invalidPhone: 'Row {{rowNumber}}: “{{value}}” isn’t a phone number, and is left out.',
+  },
+  action_zero: 'Nothing to import',
+  action_one: 'Import {{count}} player',
+  action_other: 'Import {{count}} players',
+  answerFirst: 'Answer the date question first',
+  errors: {
+    empty: 'There are no players in that. Check that it has a row for each player.',
+    notText:
+      'That isn’t readable as text. In your spreadsheet, save it as “CSV UTF-8” and try again.',
+    unclosedQuote: 'Row {{rowNumber}} has a quotation mark out of place. Remove it and try again.',
+    tooManyRows: 'That has more than {{maxRowCount}} rows. Import one team at a time.',
+  },
+} as const;

@@ -1,0 +1,83 @@
+import { groupBy } from 'es-toolkit/array';
+
+import type { ContactValues, PlayerValues } from '../../schemas/teamForms';
+import { normalizeText } from '../text/normalizeText';
+import { includesContact } from './contacts';
+import { getFullName } from './playerNames';
+
+export type PlayerProfile = PlayerValues & { readonly contacts: readonly ContactValues[] };
+export type StoredProfile = PlayerProfile & { readonly id: string };
+
+export type RosterAddition<Profile> = {
+  readonly profile: Profile;
+  /** The team's player who is the same person, or null for a new player. */
+  readonly playerId: string | null;
+  /** For an existing player, the values that were blank. No stored value is overwritten. */
+  readonly changes: Partial<PlayerValues>;
+  readonly newContacts: readonly ContactValues[];
+};
+
+export function getNameKey(player: PlayerValues): string {
+  return normalizeText(getFullName(player)).replace(/\s+/g, ' ').replace(/’/g, "'");
+}
+
+function haveDifferentBirthDates(left: PlayerValues, right: PlayerValues): boolean {
+  return left.birthDate !== null && right.birthDate !== null && left.birthDate !== right.birthDate;
+}
+
+/** Pairs by name, one to one. Among namesakes, an equal shirt number is paired first. */
+function pairProfiles(
+  profiles: readonly PlayerProfile[],
+  storedProfiles: readonly StoredProfile[],
+): Map<PlayerProfile, StoredProfile> {
+  const unpairedByName = new Map(Object.entries(groupBy(storedProfiles, getNameKey)));
+  const pairs = new Map<PlayerProfile, StoredProfile>();
+  for (const requiresEqualNumber of [true, false]) {
+    for (const profile of profiles.filter((candidate) => !pairs.has(candidate))) {
+      const namesakes = unpairedByName.get(getNameKey(profile)) ?? [];
+      const index = namesakes.findIndex((stored) =>
+        requiresEqualNumber
+          ? stored.number === profile.number
+          : !haveDifferentBirthDates(stored, profile),
+      );
+      if (index >= 0) pairs.set(profile, namesakes.splice(index, 1)[0] as StoredProfile);
+    }
+  }
+  return pairs;
+}
+
+function pickMissingValues(stored: PlayerValues, profile: PlayerValues): Partial<PlayerValues> {
+  const isBlank = (value: unknown): boolean => value === null || value === '';
+  return Object.fromEntries(
+    (['number', 'position', 'birthDate'] as const)
+      .filter((fieldName) => isBlank(stored[fieldName]) && !isBlank(profile[fieldName]))
+      .map((fieldName) => [fieldName, profile[fieldName]]),
+  );
+}
+
+/** Decides what importing or copying `profiles` adds to a team, so that a repeat adds nothing. */
+export function planRosterAdditions<Profile extends PlayerProfile>(
+  profiles: readonly Profile[],
+  storedProfiles: readonly StoredProfile[],
+): RosterAddition<Profile>[] {
+  const pairs = pairProfiles(profiles, storedProfiles);
+  return profiles.map((profile) => {
+    const stored = pairs.get(profile);
+    if (!stored) return { profile, playerId: null, changes: {}, newContacts: profile.contacts };
+    return {
+      profile,
+      playerId: stored.id,
+      changes: pickMissingValues(stored, profile),
+      newContacts: profile.contacts.filter((contact) => !includesContact(stored.contacts, contact)),
+    };
+  });
+}
+
+export function getAdditionKind({
+  playerId,
+  changes,
+  newContacts,
+}: RosterAddition<unknown>): 'new' | 'updated' | 'unchanged' {
+  if (playerId === null) return 'new';
+  return Object.keys(changes).length + newContacts.length > 0 ? 'updated' : 'unchanged';
+}
