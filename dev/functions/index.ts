@@ -8,6 +8,7 @@ export = createFunctions(
     getSmtpUrl: () => process.env.SMTP_URL ?? '',
     getMailSender: () => 'no-reply@rondobook.test',
     getFunctionsUrl: () => process.env.FUNCTIONS_URL ?? '',
+    getCompanionAppUrl: () => 'https://players.rondobook.test/',
     storeVerifiers: createFakeStoreVerifiers(),
   }),
 );

@@ -16,12 +16,15 @@ export type Dependencies = {
   readonly mailer: Mailer;
   /** Returns the public URL of the HTTPS function `name`. Call it only inside a handler. */
   readonly getFunctionUrl: (name: string) => string;
+  /** Returns the link in player invites. Call it only inside a handler. */
+  readonly getCompanionAppUrl: () => string;
   readonly storeVerifiers: StoreVerifiers;
 };
 
 /** Settings are getters, because parameters and secrets have no value until a handler runs. */
 type ServerSettings = SmtpSettings & {
   readonly getFunctionsUrl: () => string;
+  readonly getCompanionAppUrl: () => string;
   readonly storeVerifiers: StoreVerifiers;
 };
 
@@ -35,6 +38,7 @@ export function createDependencies(settings: ServerSettings): Dependencies {
     t,
     mailer: createSmtpMailer(settings, t),
     getFunctionUrl: (name) => `${settings.getFunctionsUrl()}/${name}`,
+    getCompanionAppUrl: settings.getCompanionAppUrl,
     storeVerifiers: settings.storeVerifiers,
   };
 }

@@ -1,5 +1,6 @@
 import { createAccountFunctions } from './account/createAccountFunctions';
 import type { Dependencies } from './createDependencies';
+import { createInviteFunctions } from './invites/createInviteFunctions';
 import { createMembershipFunctions } from './membership/createMembershipFunctions';
 import { createPurgeFunctions } from './purge/createPurgeFunctions';
 import type { CloudFunctions } from './shared/defineCallable';
@@ -9,6 +10,7 @@ import { createSubscriptionFunctions } from './subscription/createSubscriptionFu
 export function createFunctions(dependencies: Dependencies): CloudFunctions {
   return {
     ...createAccountFunctions(dependencies),
+    ...createInviteFunctions(dependencies),
     ...createMembershipFunctions(dependencies),
     ...createPurgeFunctions(dependencies),
     ...createSharingFunctions(dependencies),

@@ -10,6 +10,9 @@ const mailSender = defineString('MAIL_SENDER', { description: 'From address of a
 const functionsUrl = defineString('FUNCTIONS_URL', {
   description: 'Base URL of links, such as https://us-central1-<project id>.cloudfunctions.net',
 });
+const companionAppUrl = defineString('COMPANION_APP_URL', {
+  description: 'Link to the companion player app, which player invites contain',
+});
 
 setGlobalOptions({ maxInstances: 10, secrets: [smtpUrl, ...STORE_SECRETS] });
 
@@ -18,6 +21,7 @@ export = createFunctions(
     getSmtpUrl: () => smtpUrl.value(),
     getMailSender: () => mailSender.value(),
     getFunctionsUrl: () => functionsUrl.value(),
+    getCompanionAppUrl: () => companionAppUrl.value(),
     storeVerifiers: createStoreVerifiers(),
   }),
 );

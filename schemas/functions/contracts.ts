@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { accountContracts } from './account';
+import { inviteContracts } from './invites';
 import { membershipContracts } from './membership';
 import { sharingContracts } from './sharing';
 import { subscriptionContracts } from './subscription';
@@ -8,6 +9,7 @@ import { subscriptionContracts } from './subscription';
 /** The input and output of every callable function, shared by the app and the server. */
 export const FUNCTION_CONTRACTS = {
   ...accountContracts,
+  ...inviteContracts,
   ...membershipContracts,
   ...sharingContracts,
   ...subscriptionContracts,
