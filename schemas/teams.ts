@@ -67,6 +67,8 @@ export const contactFieldsSchema = z.object({
 export const REPORT_TYPES = ['match', 'training', 'season', 'general'] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
 
+export const EVALUATIONS = [1, 2, 3, 4, 5] as const;
+
 export const reportFieldsSchema = z.object({
   teamId: recordIdSchema,
   playerId: recordIdSchema,

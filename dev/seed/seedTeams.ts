@@ -1,3 +1,6 @@
+import { getYear } from 'date-fns/getYear';
+
+import { toCalendarDate } from '../../domain/dates/calendarDates';
 import type { FieldsOf } from '../../schemas/collections';
 import type { AppStore } from '../../state/AppState';
 import { writeRecords } from '../../state/records/writeRecords';
@@ -37,11 +40,13 @@ const U10_PLAYERS = [
 
 const TEAMS: readonly (FieldsOf<'teams'> & {
   readonly idPrefix: string;
+  readonly age: number;
   readonly players: readonly string[];
 })[] = [
   {
     teamId: U16_TEAM_ID,
     idPrefix: 'u16',
+    age: 15,
     players: U16_PLAYERS,
     name: 'Riverside U16',
     ageGroup: 'U16',
@@ -54,6 +59,7 @@ const TEAMS: readonly (FieldsOf<'teams'> & {
   {
     teamId: U10_TEAM_ID,
     idPrefix: 'u10',
+    age: 9,
     players: U10_PLAYERS,
     name: 'Riverside U10',
     ageGroup: 'U10',
@@ -67,17 +73,22 @@ const TEAMS: readonly (FieldsOf<'teams'> & {
 
 export function seedTeams(store: AppStore): void {
   writeRecords(store, (transaction) => {
-    for (const { idPrefix, players, ...team } of TEAMS) {
+    for (const { idPrefix, players, age, ...team } of TEAMS) {
       const { teamId } = team;
+      const birthYear = getYear(store.services.clock.getTime()) - age - 1;
       transaction.create('teams', team, teamId);
       players.forEach((entry, index) => {
         const [firstName = '', lastName = '', position = ''] = entry.split(' ');
         const number = index + 1;
+        const playerId = `${idPrefix}-${number}`;
         transaction.create(
           'players',
           { teamId, firstName, lastName, number, position, archivedAt: null },
-          `${idPrefix}-${number}`,
+          playerId,
         );
+        // Spreads the birthdays over the year.
+        const birthDate = toCalendarDate(new Date(birthYear, 0, 1 + ((number * 97) % 365)));
+        transaction.create('playerDetails', { teamId, birthDate }, playerId);
       });
     }
   });

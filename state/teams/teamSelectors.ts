@@ -3,7 +3,7 @@ import { groupBy } from 'es-toolkit/array';
 import { canAccessTeam } from '../../domain/permissions/permissions';
 import { comparePlayers } from '../../domain/teams/playerNames';
 import { compareText } from '../../domain/text/compareText';
-import type { Player } from '../../schemas/collections';
+import type { Player, Team } from '../../schemas/collections';
 import { selectActor } from '../account/accountSelectors';
 import { createSelector } from '../createSelector';
 
@@ -30,4 +30,16 @@ export const selectTeamPlayers = createSelector(
 /** A team's unarchived players by shirt number. */
 export const selectRoster = createSelector([selectTeamPlayers], (players): readonly Player[] =>
   players.filter((player) => player.archivedAt === null),
+);
+
+export type TeamSummary = { readonly team: Team; readonly playerCount: number };
+
+export const selectTeamSummaries = createSelector(
+  [selectTeams, selectPlayersByTeamId],
+  (teams, playersByTeamId): readonly TeamSummary[] =>
+    teams.map((team) => ({
+      team,
+      playerCount: (playersByTeamId[team.id] ?? []).filter(({ archivedAt }) => archivedAt === null)
+        .length,
+    })),
 );

@@ -1,0 +1,124 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { xor } from 'es-toolkit/array';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/ui/Button';
+import { CardSegment } from '../../components/ui/Card';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
+import { Notice } from '../../components/ui/Notice';
+import { BackHeader } from '../../components/ui/ScreenHeader';
+import { ScreenLayout } from '../../components/ui/ScreenLayout';
+import { SelectField } from '../../components/ui/SelectField';
+import { showToast } from '../../components/ui/ToastOutlet';
+import { SPACING } from '../../constants/theme';
+import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { useRunAction } from '../../hooks/useRunAction';
+import { copyPlayers } from '../../state/teams/playerActions';
+import { selectManagedTeam } from '../../state/teams/playerSelectors';
+import { selectRoster, selectTeams } from '../../state/teams/teamSelectors';
+import { SORTED_LIST_PROPS } from './components/ListFrame';
+import { ListToolbar } from './components/ListToolbar';
+import { SelectablePlayerRow } from './components/SelectablePlayerRow';
+import { useArchivePlayers } from './hooks/useArchivePlayers';
+import { useOpenTeamForm } from './hooks/useOpenTeamForm';
+import { describeAdditions } from './teamText';
+
+/** Copies the chosen players to another team, or archives them. */
+export function PlayerSelectionScreen({ route }: ScreenProps<'PlayerSelection'>): ReactElement {
+  const { teamId, purpose } = route.params;
+  const store = useAppStore();
+  const navigation = useNavigation();
+  const runAction = useRunAction();
+  const archivePlayers = useArchivePlayers(teamId);
+  const openTeamForm = useOpenTeamForm();
+  const { t } = useTranslation();
+  const team = useAppState((state) => selectManagedTeam(state, teamId));
+  const roster = useAppState((state) => selectRoster(state, teamId));
+  const otherTeams = useAppState(selectTeams).filter(({ id }) => id !== teamId);
+  const rosterIds = roster.map((player) => player.id);
+  const [selectedIds, setSelectedIds] = useState(purpose === 'copy' ? rosterIds : []);
+  const [chosenTeamId, setChosenTeamId] = useState<string | null>(null);
+  if (!team) return <MissingRecordScreen />;
+
+  const header = <BackHeader title={t(`teams.${purpose}.title`)} subtitle={team.name} />;
+  if (purpose === 'copy' && otherTeams.length === 0)
+    return (
+      <ScreenLayout header={header}>
+        <EmptyState
+          title={t('teams.copy.noTargetTitle')}
+          message={t('teams.copy.noTargetMessage')}
+          action={{ label: t('teams.teamForm.create'), icon: 'add', onPress: openTeamForm }}
+        />
+      </ScreenLayout>
+    );
+
+  const targetTeamId = chosenTeamId ?? (otherTeams.length === 1 ? otherTeams[0]?.id : undefined);
+  const isAllSelected = selectedIds.length >= roster.length;
+  const copySelection = (): Promise<boolean> =>
+    runAction(() => {
+      const counts = copyPlayers(store, teamId, selectedIds, targetTeamId as string);
+      showToast({ message: describeAdditions(t, counts) });
+    });
+  const applySelection = async (): Promise<void> => {
+    if (await (purpose === 'copy' ? copySelection() : archivePlayers(selectedIds)))
+      navigation.goBack();
+  };
+  return (
+    <ScreenLayout
+      isScrollable={false}
+      header={header}
+      footer={
+        <Button
+          label={t(`teams.${purpose}.action`, { count: selectedIds.length })}
+          disabled={selectedIds.length === 0 || (purpose === 'copy' && targetTeamId === undefined)}
+          onPress={applySelection}
+        />
+      }
+    >
+      <FlashList
+        {...SORTED_LIST_PROPS}
+        data={roster}
+        keyExtractor={(player) => player.id}
+        renderItem={({ item: player, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === roster.length - 1}>
+            <SelectablePlayerRow
+              player={player}
+              kitColor={team.kitColor}
+              isSelected={selectedIds.includes(player.id)}
+              onPress={() => setSelectedIds(xor(selectedIds, [player.id]))}
+            />
+          </CardSegment>
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {purpose === 'copy' ? (
+              <SelectField
+                label={t('teams.copy.target')}
+                hint={t('teams.copy.hint')}
+                options={otherTeams.map(({ id, name }) => ({ value: id, label: name }))}
+                value={targetTeamId ?? ''}
+                onChange={setChosenTeamId}
+              />
+            ) : (
+              <Notice icon="archive-outline" message={t('teams.archive.hint')} />
+            )}
+            <ListToolbar label={t('teams.selection.count', { count: selectedIds.length })}>
+              <Button
+                variant="text"
+                isCompact
+                label={t(isAllSelected ? 'teams.selection.none' : 'teams.selection.all')}
+                onPress={() => setSelectedIds(isAllSelected ? [] : rosterIds)}
+              />
+            </ListToolbar>
+          </View>
+        }
+      />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: SPACING.xs, paddingTop: SPACING.sm } });
