@@ -10,6 +10,7 @@ import {
   type MatchResult,
   type SeasonStatistics,
 } from '../../domain/statistics/computeSeasonStatistics';
+import { listRecordFigures } from '../../domain/statistics/figures';
 import { createStylesHook, useThemeColors } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -53,27 +54,20 @@ function FormResult({
 
 /** Matches won, drawn and lost, and the latest results. */
 export function SeasonRecord({
-  statistics: { results, outcomeCounts },
+  statistics,
 }: {
   readonly statistics: SeasonStatistics;
 }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const figures = [
-    { label: t('statistics.record.played'), value: String(results.length) },
-    ...(['win', 'draw', 'loss'] as const).map((outcome) => ({
-      label: t(`statistics.record.${outcome}`),
-      value: String(outcomeCounts[outcome]),
-    })),
-  ];
   return (
     <Card>
-      <FigureGrid figures={figures} />
+      <FigureGrid figures={listRecordFigures(statistics, t)} />
       <View style={styles.form}>
         <AppText variant="label" numberOfLines={1} style={styles.formLabel}>
           {t('statistics.form')}
         </AppText>
-        {results.slice(-FORM_MATCH_COUNT).map((result) => (
+        {statistics.results.slice(-FORM_MATCH_COUNT).map((result) => (
           <FormResult key={result.match.id} result={result} />
         ))}
       </View>

@@ -5,6 +5,7 @@ import { buildGoalChart } from '../../domain/charts/buildGoalChart';
 import { buildPlayingTimeChart } from '../../domain/charts/buildPlayingTimeChart';
 import type { PlayingTime } from '../../domain/statistics/computePlayingTime';
 import type { SeasonStatistics } from '../../domain/statistics/computeSeasonStatistics';
+import { listGoalFigures } from '../../domain/statistics/figures';
 import type { Leaders } from '../../domain/statistics/statisticColumns';
 import { ChartView } from '../charts/ChartView';
 import { AppText } from '../ui/AppText';
@@ -20,16 +21,11 @@ export function GoalsSection({
   readonly statistics: SeasonStatistics;
 }): ReactElement {
   const { t } = useTranslation();
-  const figures = [
-    { label: t('statistics.goalsFor'), value: String(statistics.goalsFor) },
-    { label: t('statistics.goalsAgainst'), value: String(statistics.goalsAgainst) },
-    { label: t('statistics.cleanSheets'), value: String(statistics.cleanSheetCount) },
-  ];
   const scores = statistics.results.map((result) => result.summary);
   return (
     <Section title={t('statistics.goalsTitle')}>
       <Card>
-        <FigureGrid figures={figures} />
+        <FigureGrid figures={listGoalFigures(statistics, t)} />
         <ChartView
           label={t('statistics.goalChartCaption')}
           buildChart={(width) => buildGoalChart(scores, width)}

@@ -6,7 +6,7 @@ import type { ShotInterval } from '../charts/buildShotChart';
 import { buildTimeline, isKeyEntry, type TimelineEntry } from '../matches/buildTimeline';
 import { formatMinute } from '../matches/matchTime';
 import { summarizeMatch } from '../matches/summarizeMatch';
-import { getOutcome, type MatchOutcome } from './computeSeasonStatistics';
+import { getMatchOutcome, type MatchOutcome } from './computeSeasonStatistics';
 import { countShotsByInterval } from './countShotsByInterval';
 import { listTeamFigures, type Figure } from './figures';
 import { buildPlayerRows, type PlayerRow } from './playerRows';
@@ -16,7 +16,6 @@ import { filterRecordedColumns, MATCH_COLUMNS, type StatisticColumn } from './st
 /** Everything that the report's screen and its exports show. */
 export type MatchReport = {
   readonly summary: MatchSummary;
-  /** Includes the shoot-out, unlike a season's record. */
   readonly outcome: MatchOutcome;
   /** One line per scorer, such as "Álvarez 12′, 81′". */
   readonly scorersFor: readonly string[];
@@ -61,7 +60,7 @@ export function buildMatchReport(
       : (rows.find((row) => row.playerId === playerId)?.shortName ?? '');
   return {
     summary,
-    outcome: getOutcome(getOutcome(summary) === 'draw' ? (summary.shootout ?? summary) : summary),
+    outcome: getMatchOutcome(summary),
     scorersFor: listScorers(listGoals('goal'), match, getScorerName),
     scorersAgainst: listScorers(listGoals('goalAgainst'), match, getScorerName),
     figures: listTeamFigures(sumTeamStatistics([summary]), t),

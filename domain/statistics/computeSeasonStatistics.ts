@@ -18,6 +18,12 @@ export function getOutcome({ goalsFor, goalsAgainst }: Score): MatchOutcome {
   return goalsFor > goalsAgainst ? 'win' : 'loss';
 }
 
+/** A shoot-out decides a draw, unlike in a season's record. */
+export function getMatchOutcome(summary: MatchSummary): MatchOutcome {
+  const outcome = getOutcome(summary);
+  return outcome === 'draw' && summary.shootout ? getOutcome(summary.shootout) : outcome;
+}
+
 export type SeasonStatistics = Score & {
   /** The final matches that were counted, oldest first. */
   readonly results: readonly MatchResult[];

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { PlayerStatistics } from '../../schemas/matchSummary';
+import type { SeasonStatistics } from './computeSeasonStatistics';
 import { filterRecordedColumns, formatColumn, type StatisticColumn } from './statisticColumns';
 import type { PlayerTotals } from './playerTotals';
 
@@ -31,4 +32,25 @@ export function listFigures(
 
 export function listTeamFigures(totals: PlayerStatistics, t: TFunction): Figure[] {
   return listFigures({ ...totals, appearanceCount: 0, startCount: 0 }, TEAM_COLUMNS, t);
+}
+
+export function listRecordFigures(
+  { results, outcomeCounts }: SeasonStatistics,
+  t: TFunction,
+): Figure[] {
+  return [
+    { label: t('statistics.record.played'), value: String(results.length) },
+    ...(['win', 'draw', 'loss'] as const).map((outcome) => ({
+      label: t(`statistics.record.${outcome}`),
+      value: String(outcomeCounts[outcome]),
+    })),
+  ];
+}
+
+export function listGoalFigures(statistics: SeasonStatistics, t: TFunction): Figure[] {
+  return [
+    { label: t('statistics.goalsFor'), value: String(statistics.goalsFor) },
+    { label: t('statistics.goalsAgainst'), value: String(statistics.goalsAgainst) },
+    { label: t('statistics.cleanSheets'), value: String(statistics.cleanSheetCount) },
+  ];
 }
