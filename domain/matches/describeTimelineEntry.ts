@@ -1,14 +1,17 @@
 import type { TFunction } from 'i18next';
 
-import type { Player } from '../../schemas/collections';
+import type { MatchStat, Player } from '../../schemas/collections';
 import { getShortName } from '../teams/playerNames';
-import type { TimelineEntry } from './buildTimeline';
+import type { TimelineEntry, TimelineKind } from './buildTimeline';
 import { formatMinute, type PeriodFormat } from './matchTime';
 import { getBreakName, getPeriodName } from './periodNames';
+import type { Substitution } from './substitutions';
+
+type NamedPlayer = Pick<Player, 'firstName' | 'lastName'>;
 
 export type DescriptionContext = {
   readonly t: TFunction;
-  readonly players: ReadonlyMap<string, Pick<Player, 'firstName' | 'lastName'>>;
+  readonly players: ReadonlyMap<string, NamedPlayer>;
   /** The match itself fits this type. */
   readonly format: PeriodFormat;
 };
@@ -24,15 +27,29 @@ export type EntryDescription = {
 
 type DescribedEntry = Pick<TimelineEntry, 'kind' | 'stat'>;
 
+/** `player` is undefined for a player who was deleted after the match. */
+export function getPlayerName(player: NamedPlayer | undefined, t: TFunction): string {
+  return player ? getShortName(player) : t('scorebook.formerPlayer');
+}
+
+export function describeSubstitution(
+  { playerId, incomingPlayerId }: Substitution,
+  { t, players }: Pick<DescriptionContext, 't' | 'players'>,
+): string {
+  const [outgoing = '', incoming = ''] = [playerId, incomingPlayerId].map((id) =>
+    id === null ? '' : getPlayerName(players.get(id), t),
+  );
+  if (!incoming) return t('scorebook.details.off', { name: outgoing });
+  if (!outgoing) return t('scorebook.details.on', { name: incoming });
+  return t('scorebook.details.swap', { incoming, outgoing });
+}
+
 function describeEvent(
   { kind, stat }: DescribedEntry,
   { t, players, format }: DescriptionContext,
 ): Partial<EntryDescription> & { readonly title: string } {
-  function getName(playerId: string | null): string {
-    if (playerId === null) return '';
-    const player = players.get(playerId);
-    return player ? getShortName(player) : t('scorebook.formerPlayer');
-  }
+  const getName = (playerId: string | null): string =>
+    playerId === null ? '' : getPlayerName(players.get(playerId), t);
   const name = getName(stat.playerId);
 
   switch (kind) {
@@ -56,13 +73,11 @@ function describeEvent(
         : t('scorebook.details.ownGoal');
       return { title, detail };
     }
-    case 'substitution': {
-      const title = t('scorebook.events.substitution');
-      const incoming = getName(stat.incomingPlayerId);
-      if (!incoming) return { title, detail: t('scorebook.details.off', { name }) };
-      if (!name) return { title, detail: t('scorebook.details.on', { name: incoming }) };
-      return { title, detail: t('scorebook.details.swap', { incoming, outgoing: name }) };
-    }
+    case 'substitution':
+      return {
+        title: t('scorebook.events.substitution'),
+        detail: describeSubstitution(stat, { t, players }),
+      };
     case 'shootoutKick':
     case 'shootoutKickAgainst': {
       const outcome = stat.isScored ? 'scored' : 'missed';
@@ -79,4 +94,12 @@ export function describeTimelineEntry(
 ): EntryDescription {
   const minute = formatMinute(entry.stat, context.format);
   return { minute, detail: '', ...describeEvent(entry, context) };
+}
+
+/** Describes an event in one line: "58′ Goal · Moreau". `stat` must not be a control stat. */
+export function formatEvent(stat: MatchStat, context: DescriptionContext): string {
+  const entry = { kind: stat.type as TimelineKind, stat };
+  const { minute, title, detail } = describeTimelineEntry(entry, context);
+  const heading = stat.period === null ? title : `${minute} ${title}`;
+  return detail ? `${heading} · ${detail}` : heading;
 }

@@ -55,3 +55,14 @@ export function readClock(clock: MatchClock, now: number): number {
   const runningSeconds = Math.floor((now - clock.referenceTime) / 1000);
   return clamp(clock.elapsedSeconds + runningSeconds, clock.elapsedSeconds, MAX_ELAPSED_SECONDS);
 }
+
+export function isPeriodOpen({ phase }: MatchClock): boolean {
+  return phase === 'running' || phase === 'paused';
+}
+
+/** Returns the stats that end the current period or, while it has no event, that run its clock. */
+export function findRevertibleStats(stats: readonly MatchStat[], clock: MatchClock): MatchStat[] {
+  const periodStats = stats.filter((stat) => stat.period === clock.period);
+  if (clock.phase === 'break') return periodStats.filter((stat) => stat.type === 'periodEnd');
+  return periodStats.every(isControlStat) ? periodStats : [];
+}

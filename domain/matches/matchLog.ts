@@ -26,12 +26,11 @@ export function isControlStat(stat: Pick<MatchStat, 'type'>): boolean {
 }
 
 export function getMatchStatus(stats: readonly MatchStat[]): MatchSummary['status'] {
-  if (stats.length === 0) return 'scheduled';
-  const lastStatusStat = stats
+  const statusStats = stats
     .filter(({ type }) => type === 'matchEnd' || type === 'matchReopen')
-    .sort(compareRecordingOrder)
-    .at(-1);
-  return lastStatusStat?.type === 'matchEnd' ? 'final' : 'live';
+    .sort(compareRecordingOrder);
+  if (statusStats.at(-1)?.type === 'matchEnd') return 'final';
+  return stats.length > statusStats.length ? 'live' : 'scheduled';
 }
 
 /** Returns the stat that stores the starters: the earliest kick-off, or else the latest result. */

@@ -1,3 +1,6 @@
+import { MatchTimelineScreen } from '../../screens/scorebook/MatchTimelineScreen';
+import { ResultFormScreen } from '../../screens/scorebook/ResultFormScreen';
+import { ScorebookScreen } from '../../screens/scorebook/ScorebookScreen';
 import type { ScreenMap } from '../ScreenMap';
 
 export type ScorebookRoutes = {
@@ -6,4 +9,8 @@ export type ScorebookRoutes = {
   ResultForm: { matchId: string };
 };
 
-export const scorebookScreens: Partial<ScreenMap<ScorebookRoutes>> = {};
+export const scorebookScreens: ScreenMap<ScorebookRoutes> = {
+  Scorebook: ScorebookScreen,
+  MatchTimeline: MatchTimelineScreen,
+  ResultForm: ResultFormScreen,
+};

@@ -1,12 +1,11 @@
 import { AppError } from '../../domain/errors/AppError';
 import { findUndoableStats } from '../../domain/matches/findUndoableStats';
 import { getMatchStatistics } from '../../domain/matches/matchLog';
+import type { Substitution } from '../../domain/matches/substitutions';
 import type { MatchStat } from '../../schemas/collections';
 import { selectActor } from '../account/accountSelectors';
 import type { AppStore } from '../AppState';
 import { writeOpenMatchStats, type StatDraft } from './writeStats';
-
-export type Substitution = Pick<MatchStat, 'playerId' | 'incomingPlayerId'>;
 
 function assertNotSentOff(stats: readonly MatchStat[], playerId?: string | null): void {
   if (!playerId || !getMatchStatistics(stats).pitch.sentOffIds.has(playerId)) return;

@@ -9,7 +9,7 @@ import { writeRecords } from '../records/writeRecords';
 export type StatDraft = Pick<FieldsOf<'stats'>, 'type'> &
   Partial<Omit<FieldsOf<'stats'>, 'teamId' | 'matchId'>>;
 
-export const DEFAULT_STAT_FIELDS = {
+const DEFAULT_STAT_FIELDS = {
   playerId: null,
   assistPlayerId: null,
   incomingPlayerId: null,
@@ -23,7 +23,7 @@ export const DEFAULT_STAT_FIELDS = {
 
 export const UNTIMED = { period: null, elapsedSeconds: null } as const;
 
-export type StatWriter = {
+type StatWriter = {
   readonly match: Match;
   /** The stats and the clock as they were before this write. */
   readonly stats: readonly MatchStat[];
