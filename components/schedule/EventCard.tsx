@@ -4,36 +4,37 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
+import { formatScore } from '../../domain/matches/formatFigures';
 import { getEventTitle, getShortTeamName } from '../../domain/schedule/eventText';
 import type { ScheduleEntry } from '../../domain/schedule/scheduleEntries';
+import { getOutcome } from '../../domain/statistics/computeSeasonStatistics';
 import { useAppState } from '../../hooks/useAppStore';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { MatchSummary } from '../../schemas/matchSummary';
 import { selectEventSessions } from '../../state/sessions/sessionSelectors';
 import { selectTeams } from '../../state/teams/teamSelectors';
+import { OUTCOME_TONES } from '../statistics/outcomeTones';
 import { AppText } from '../ui/AppText';
+import { TONE_COLORS } from '../ui/tones';
 import { Touchable } from '../ui/Touchable';
 import { MatchActions } from './MatchActions';
 
-const RESULT_COLORS = { win: 'successText', draw: 'textSecondary', loss: 'dangerText' } as const;
-
 function MatchScore({ summary }: { readonly summary: MatchSummary }): ReactElement {
   const { t } = useTranslation();
-  const { status, goalsFor, goalsAgainst } = summary;
-  const decidedResult = goalsFor > goalsAgainst ? 'win' : 'loss';
-  const result = goalsFor === goalsAgainst ? 'draw' : decidedResult;
+  const { status } = summary;
+  const outcome = getOutcome(summary);
   return (
     <View>
       <AppText variant="number" isCentered>
-        {t('schedule.card.score', { goalsFor, goalsAgainst })}
+        {formatScore({ ...summary, shootout: null }, t)}
       </AppText>
       <AppText
         variant="secondaryStrong"
         isCentered
-        color={status === 'live' ? 'accentText' : RESULT_COLORS[result]}
+        color={status === 'live' ? 'accentText' : TONE_COLORS[OUTCOME_TONES[outcome]].text}
       >
-        {t(status === 'live' ? 'schedule.card.live' : `schedule.card.results.${result}`)}
+        {t(status === 'live' ? 'schedule.card.live' : `statistics.outcomes.${outcome}`)}
       </AppText>
     </View>
   );

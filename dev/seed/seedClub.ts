@@ -13,7 +13,7 @@ export async function seedClub(store: AppStore): Promise<void> {
   seedFixtures(store);
   await seedLibrary(store);
   await seedPlayerRecords(store);
-  await seedTraining(store);
-  await seedSessions(store);
+  seedTraining(store);
+  seedSessions(store);
   await seedMatchStats(store);
 }

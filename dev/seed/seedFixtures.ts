@@ -4,6 +4,11 @@ import { nextSaturday } from 'date-fns/nextSaturday';
 import { range } from 'es-toolkit/math';
 import { set } from 'date-fns/set';
 
+import {
+  EMPTY_MATCH_PLAN,
+  estimateDurationMinutes,
+  pickMatchFormat,
+} from '../../domain/schedule/eventFormValues';
 import type { Team } from '../../schemas/collections';
 import type { AppStore } from '../../state/AppState';
 import type { RecordTransaction } from '../../state/records/RecordTransaction';
@@ -36,7 +41,7 @@ function createFixture(
   weekOffset: number,
   season: string,
 ): void {
-  const { teamId, playersPerSide, periodCount, periodMinutes } = team;
+  const { teamId, playersPerSide } = team;
   const isU16 = teamId === U16_TEAM_ID;
   const prefix = isU16 ? 'u16' : 'u10';
   const id = getMatchId(prefix, weekOffset);
@@ -57,7 +62,7 @@ function createFixture(
       kind: 'match',
       title: '',
       start: start.getTime(),
-      end: addMinutes(start, periodCount * periodMinutes + 15).getTime(),
+      end: addMinutes(start, estimateDurationMinutes('match', team)).getTime(),
       meetingTime: addMinutes(start, -45).getTime(),
       isAllDay: false,
       location: isHome ? 'Riverside Park' : 'Mill Lane, pitch 2',
@@ -76,18 +81,12 @@ function createFixture(
       competition: weekIndex % 5 === 4 && weekOffset !== 0 ? 'County Cup' : 'League',
       season,
       homeAway: isHome ? 'home' : 'away',
-      playersPerSide,
-      periodCount,
-      periodMinutes,
+      ...pickMatchFormat(team),
+      ...EMPTY_MATCH_PLAN,
       formationTacticId: hasLineup ? TACTIC_IDS[isU16 ? 'formation11v11' : 'formation7v7'] : null,
       lineup: hasLineup ? squad.slice(0, playersPerSide) : [],
-      positionIdByPlayerId: {},
       goalkeeperId: hasLineup ? `${prefix}-1` : null,
       bench: hasLineup ? squad.slice(playersPerSide) : [],
-      planNotes: '',
-      planTacticIds: [],
-      reviewNotes: '',
-      reviewTacticIds: [],
     },
     id,
   );

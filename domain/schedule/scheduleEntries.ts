@@ -12,6 +12,29 @@ export type ScheduleEntry = {
 
 export type SchedulePeriod = 'upcoming' | 'past';
 
+export function joinScheduleEntry(
+  event: ScheduleEvent,
+  match: Match | undefined,
+  team: Team,
+): ScheduleEntry {
+  return { event, team, match: match?.teamId === team.id ? match : null };
+}
+
+/** Returns the events of `teams` in start order. */
+export function joinScheduleEntries(
+  events: { values(): Iterable<ScheduleEvent> },
+  matches: ReadonlyMap<string, Match>,
+  teams: readonly Team[],
+): ScheduleEntry[] {
+  const teamsById = new Map(teams.map((team) => [team.id, team]));
+  const entries: ScheduleEntry[] = [];
+  for (const event of events.values()) {
+    const team = teamsById.get(event.teamId);
+    if (team) entries.push(joinScheduleEntry(event, matches.get(event.id), team));
+  }
+  return entries.sort((left, right) => left.event.start - right.event.start);
+}
+
 /** Returns the entries that overlap the timestamps from rangeStart up to, but excluding, rangeEnd. */
 export function filterEntriesInRange(
   entries: readonly ScheduleEntry[],

@@ -1,1 +1,42 @@
-export const calendarImport = {} as const;
+export const calendarImport = {
+  title: 'Import fixtures',
+  intro: {
+    title: 'Bring in the fixture list',
+    message:
+      'Download the calendar file (.ics) from your league’s website or calendar app. You check every event before it is added.',
+    limits:
+      'Up to {{maxMegabytes}} MB and {{maximum}} events. Repeating events are read from a year ago to a year ahead.',
+  },
+  chooseFile: 'Choose a file',
+  team: 'Add to',
+  ownSide: 'Your team in this file',
+  ownSideHint: 'Choose your team to find its matches.',
+  defaults: 'Competition and season',
+  defaultsHint: 'The competition is used for new matches that don’t name one.',
+  rowsHint: 'Tap one to correct it or leave it out.',
+  statuses: { new: 'New', changed: 'Changed', unchanged: 'No change', excluded: 'Left out' },
+  statusCounts: {
+    new: '{{count}} new',
+    changed: '{{count}} changed',
+    unchanged: '{{count}} already here',
+    excluded: '{{count}} left out',
+  },
+  opponents: { home: 'vs {{opponent}}', away: 'at {{opponent}}' },
+  previousTime: 'Was {{time}}',
+  include: 'Import this event',
+  kind: 'Add as',
+  submit_one: 'Import {{count}} event',
+  submit_other: 'Import {{count}} events',
+  nothingToImport: 'Nothing to import',
+  imported_one: '{{count}} event imported',
+  imported_other: '{{count}} events imported',
+  errors: {
+    notCalendar: 'That is not a calendar file. Choose one whose name ends in .ics.',
+    damaged: 'That calendar file is incomplete or damaged. Download it again.',
+    noEvents: 'That calendar has no events to import.',
+    tooManyEvents: 'That calendar has more than {{maximum}} events. Export one team or season.',
+    timeZone: 'That calendar uses the time zone “{{name}}” without saying what it is.',
+    eventTime: 'The date or time of “{{name}}” is missing or can’t be read.',
+    recurrence: '“{{name}}” repeats too often to import.',
+  },
+} as const;

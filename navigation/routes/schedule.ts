@@ -1,4 +1,8 @@
 import type { EventKind } from '../../schemas/schedule';
+import { AttendanceScreen } from '../../screens/schedule/AttendanceScreen';
+import { CalendarImportScreen } from '../../screens/schedule/CalendarImportScreen';
+import { EventDetailScreen } from '../../screens/schedule/EventDetailScreen';
+import { EventFormScreen } from '../../screens/schedule/EventFormScreen';
 import type { ScreenMap } from '../ScreenMap';
 
 export type ScheduleRoutes = {
@@ -8,4 +12,9 @@ export type ScheduleRoutes = {
   CalendarImport: { teamId?: string } | undefined;
 };
 
-export const scheduleScreens: Partial<ScreenMap<ScheduleRoutes>> = {};
+export const scheduleScreens: ScreenMap<ScheduleRoutes> = {
+  Attendance: AttendanceScreen,
+  CalendarImport: CalendarImportScreen,
+  EventDetail: EventDetailScreen,
+  EventForm: EventFormScreen,
+};

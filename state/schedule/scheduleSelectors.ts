@@ -1,21 +1,22 @@
-import { keyBy } from 'es-toolkit/array';
+import { countBy } from 'es-toolkit/array';
 
-import type { ScheduleEntry } from '../../domain/schedule/scheduleEntries';
+import { suggestSeason } from '../../domain/schedule/eventFormValues';
+import {
+  joinScheduleEntries,
+  joinScheduleEntry,
+  type ScheduleEntry,
+} from '../../domain/schedule/scheduleEntries';
+import type { EventKind } from '../../schemas/schedule';
+import type { AppState } from '../AppState';
 import { createSelector } from '../createSelector';
+import { selectSeasons } from '../matches/seasonSelectors';
 import { selectTeams } from '../teams/teamSelectors';
+
+const MAX_LOCATION_COUNT = 6;
 
 const selectAllEntries = createSelector(
   [(state) => state.records.events, (state) => state.records.matches, selectTeams],
-  (events, matches, teams) => {
-    const teamsById = keyBy(teams, (team) => team.id);
-    const entries: ScheduleEntry[] = [];
-    for (const event of events.values()) {
-      const team = teamsById[event.teamId];
-      const match = matches.get(event.id);
-      if (team) entries.push({ event, team, match: match?.teamId === team.id ? match : null });
-    }
-    return entries.sort((left, right) => left.event.start - right.event.start);
-  },
+  joinScheduleEntries,
 );
 
 /** The events of one team in start order, or of every visible team when teamId is null. */
@@ -24,3 +25,34 @@ export const selectScheduleEntries = createSelector(
   (entries, teamId): readonly ScheduleEntry[] =>
     teamId === null ? entries : entries.filter((entry) => entry.team.id === teamId),
 );
+
+export const selectScheduleEntry = createSelector(
+  [
+    (state, eventId: string) => state.records.events.get(eventId),
+    (state, eventId: string) => state.records.matches.get(eventId),
+    selectTeams,
+  ],
+  (event, match, teams): ScheduleEntry | null => {
+    const team = teams.find(({ id }) => id === event?.teamId);
+    return event && team ? joinScheduleEntry(event, match, team) : null;
+  },
+);
+
+/** The locations of a team's events of one kind, the most frequent first. */
+export const selectFrequentLocations = createSelector(
+  [
+    (state, teamId: string) => selectScheduleEntries(state, teamId),
+    (_state, _teamId: string, kind: EventKind) => kind,
+  ],
+  (entries, kind): readonly string[] => {
+    const events = entries.filter(({ event }) => event.kind === kind && event.location !== '');
+    return Object.entries(countBy(events, ({ event }) => event.location))
+      .sort(([, leftCount], [, rightCount]) => rightCount - leftCount)
+      .slice(0, MAX_LOCATION_COUNT)
+      .map(([location]) => location);
+  },
+);
+
+export function selectDefaultSeason(state: AppState, teamId: string, date: string): string {
+  return selectSeasons(state, teamId)[0] ?? suggestSeason(date);
+}

@@ -1,0 +1,34 @@
+import type { ImportChoice } from '../../../schemas/eventForm';
+import { shortenText } from '../../text/shortenText';
+import type { CalendarOccurrence } from './calendarOccurrence';
+import { getSideKey, hasCancellationMark, readFixture, type Fixture } from './readFixture';
+
+export type FixtureOccurrence = CalendarOccurrence & { readonly fixture: Fixture | null };
+export type ImportRow = ImportChoice & { readonly occurrence: FixtureOccurrence };
+
+export const MAX_NAME_LENGTH = 80;
+
+export function attachFixture(occurrence: CalendarOccurrence): FixtureOccurrence {
+  const isTraining = occurrence.details?.kind === 'training';
+  return {
+    ...occurrence,
+    isCancelled:
+      occurrence.isCancelled || (!occurrence.details && hasCancellationMark(occurrence.summary)),
+    fixture: isTraining ? null : readFixture(occurrence.summary),
+  };
+}
+
+/** A match between two other teams is proposed as left out. */
+export function proposeChoice(fixture: Fixture | null, ownSide: string | null): ImportChoice {
+  if (!fixture) return { isIncluded: true, kind: 'training', opponent: '', homeAway: 'home' };
+  const ownKey = ownSide === null ? null : getSideKey(ownSide);
+  const isOwn = (side: string): boolean => side === '' || getSideKey(side) === ownKey;
+  const isAway = isOwn(fixture.awaySide);
+  const isHome = isOwn(fixture.homeSide);
+  return {
+    isIncluded: isHome !== isAway,
+    kind: 'match',
+    opponent: shortenText(isAway ? fixture.homeSide : fixture.awaySide, MAX_NAME_LENGTH),
+    homeAway: isAway ? 'away' : 'home',
+  };
+}
