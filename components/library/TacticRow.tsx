@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { formatTacticName } from '../../domain/library/tacticNames';
 import { getEditTime } from '../../domain/records/versions';
-import { isStarterDrillId } from '../../domain/starterDrills/starterDrillCatalog';
+import { isStarterDrill } from '../../domain/starterDrills/starterDrillCatalog';
 import { useAppState } from '../../hooks/useAppStore';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
@@ -42,7 +42,7 @@ function useDefaultDetail(tactic: Tactic): string {
   const { formatDate } = useDateFormatter();
   const now = useCurrentTime();
   const colleagueName = useAppState((state) => selectColleagueName(state, tactic.ownerId));
-  if (isStarterDrillId(tactic.id)) return tactic.tags[0] ?? '';
+  if (isStarterDrill(tactic)) return tactic.guide.ages;
 
   const editTime = getEditTime(tactic);
   const date =

@@ -1,5 +1,5 @@
 import type { Tactic } from '../../schemas/collections';
-import type { TacticType } from '../../schemas/library';
+import { TACTIC_TYPES, type TacticType } from '../../schemas/library';
 import { normalizeText } from '../text/normalizeText';
 
 export type SearchEntry = {
@@ -9,14 +9,16 @@ export type SearchEntry = {
   readonly normalizedText: string;
 };
 
-export type TacticFilter = {
-  readonly query: string;
-  readonly types: readonly TacticType[];
-};
+export type TacticFilter = { readonly query: string; readonly types: readonly TacticType[] };
 
 /** Phone keyboards and pasted text supply typographic apostrophes and dashes. */
+function normalizeNonAsciiText(text: string): string {
+  return normalizeText(text).replace(/[‘’]/g, "'").replace(/[‐-―]/g, '-');
+}
+
+/** Removing accents costs a call per character, so it is applied to the non-ASCII runs alone. */
 function normalizeSearchText(text: string): string {
-  return normalizeText(text.replace(/[‘’]/g, "'").replace(/[‐-―]/g, '-'));
+  return text.toLowerCase().replace(/[\u0080-\uffff]+/g, normalizeNonAsciiText);
 }
 
 export function createSearchEntry(tactic: Tactic, name: string, typeLabel: string): SearchEntry {
@@ -27,24 +29,23 @@ export function createSearchEntry(tactic: Tactic, name: string, typeLabel: strin
   };
 }
 
-function includesAll(text: string, terms: readonly string[]): boolean {
-  for (let index = 0; index < terms.length; index += 1) {
-    if (!text.includes(terms[index] as string)) return false;
-  }
-  return true;
-}
-
-/** Returns the tactics that contain every term of the query, with name matches first. */
+/** Returns the tactics that contain every term of the query. Names with its first term lead. */
 export function filterSearchEntries(
   entries: readonly SearchEntry[],
   { query, types }: TacticFilter,
 ): Tactic[] {
-  const terms = normalizeSearchText(query).match(/[^\s,#]+/g) ?? [];
+  const [firstTerm = '', ...otherTerms] = normalizeSearchText(query).match(/[^\s,#]+/g) ?? [];
   const nameMatches: Tactic[] = [];
   const otherMatches: Tactic[] = [];
-  entries.forEach(({ tactic, normalizedName, normalizedText }) => {
-    if (!includesAll(normalizedText, terms) || !types.includes(tactic.type)) return;
-    (includesAll(normalizedName, terms) ? nameMatches : otherMatches).push(tactic);
-  });
+  let candidates = entries;
+  if (types.length < TACTIC_TYPES.length)
+    candidates = candidates.filter(({ tactic }) => types.includes(tactic.type));
+  for (const term of otherTerms)
+    candidates = candidates.filter(({ normalizedText }) => normalizedText.includes(term));
+  for (let index = 0; index < candidates.length; index += 1) {
+    const entry = candidates[index] as SearchEntry;
+    if (!entry.normalizedText.includes(firstTerm)) continue;
+    (entry.normalizedName.includes(firstTerm) ? nameMatches : otherMatches).push(entry.tactic);
+  }
   return nameMatches.concat(otherMatches);
 }

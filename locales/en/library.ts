@@ -30,7 +30,9 @@ export const library = {
     name: 'Name',
     type: 'Type',
     folder: 'Folder',
+    notes: 'Notes',
     present: 'Present',
+    editCopy: 'Edit my own copy',
     copyName: '{{name}} (copy)',
     copyToLibrary: 'Copy to my library',
     copied: 'Copied to your library',
@@ -77,6 +79,5 @@ export const library = {
   starter: {
     title: 'Starter drills',
     summary: 'Animated drills, set pieces and team shapes',
-    editCopy: 'Edit my own copy',
   },
 } as const;

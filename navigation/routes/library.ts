@@ -1,3 +1,5 @@
+import { StarterDrillsScreen } from '../../screens/library/StarterDrillsScreen';
+import { TacticPreviewScreen } from '../../screens/library/TacticPreviewScreen';
 import { TrashScreen } from '../../screens/library/TrashScreen';
 import type { ScreenMap } from '../ScreenMap';
 
@@ -7,4 +9,8 @@ export type LibraryRoutes = {
   TacticPreview: { tacticId: string };
 };
 
-export const libraryScreens: Partial<ScreenMap<LibraryRoutes>> = { Trash: TrashScreen };
+export const libraryScreens: ScreenMap<LibraryRoutes> = {
+  Trash: TrashScreen,
+  StarterDrills: StarterDrillsScreen,
+  TacticPreview: TacticPreviewScreen,
+};

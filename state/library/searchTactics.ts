@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array';
 import type { TFunction } from 'i18next';
 import { weakMapMemoize } from 'reselect';
 
@@ -39,6 +40,14 @@ export const selectTacticSections = createSelector(
     { title: t('library.headings.colleagues'), tactics: colleagueTactics },
     { title: t('library.starter.title'), tactics: [...starterDrills.values()] },
   ],
+);
+
+export const selectStarterDrillSections = createSelector(
+  [(state) => state.getStarterDrills()],
+  (starterDrills): readonly TacticSection[] =>
+    Object.entries(groupBy([...starterDrills.values()], ({ guide }) => guide.theme)).map(
+      ([title, tactics]) => ({ title, tactics }),
+    ),
 );
 
 /** Returns the sections that have a match, each reduced to its matches. */

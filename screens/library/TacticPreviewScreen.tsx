@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { BoardPlayer } from '../../components/board/BoardPlayer';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
+import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
+import { BackHeader, PageTitle } from '../../components/ui/ScreenHeader';
+import { ScreenLayout } from '../../components/ui/ScreenLayout';
+import { createPitchLayout } from '../../domain/board/pitchLayout';
+import { formatTacticName } from '../../domain/library/tacticNames';
+import { isStarterDrill } from '../../domain/starterDrills/starterDrillCatalog';
+import { useAppState } from '../../hooks/useAppStore';
+import { useTactic } from '../../hooks/useTactic';
+import type { Tactic } from '../../schemas/collections';
+import { selectColleagueName } from '../../state/library/librarySelectors';
+import { DrillGuideCards, GuideCard } from './components/DrillGuideCards';
+
+/** Leaves room for the title and the footer, so that the whole pitch shows without scrolling. */
+const MAX_PLAYER_HEIGHT_RATIO = 0.62;
+
+function FittedBoardPlayer({ tactic }: { readonly tactic: Tactic }): ReactElement {
+  const maxHeight = useWindowDimensions().height * MAX_PLAYER_HEIGHT_RATIO;
+  const [size, setSize] = useState<{ width: number; height: number } | null>(null);
+  const { width, height } = createPitchLayout(tactic);
+  return (
+    <View
+      style={{ width: '100%', aspectRatio: width / height, maxHeight }}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
+      {size && <BoardPlayer tactic={tactic} width={size.width} height={size.height} />}
+    </View>
+  );
+}
+
+/** Shows a starter drill or a colleague's tactic, which the user cannot change. */
+export function TacticPreviewScreen({ route }: ScreenProps<'TacticPreview'>): ReactElement {
+  const { tacticId } = route.params;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const tactic = useTactic(tacticId);
+  const ownerName = useAppState((state) => selectColleagueName(state, tactic?.ownerId ?? ''));
+  if (!tactic) return <MissingRecordScreen />;
+
+  const guide = isStarterDrill(tactic) ? tactic.guide : null;
+  const label = guide?.theme ?? ownerName ?? t(`common.tacticTypes.${tactic.type}`);
+  const headerActions = (
+    <>
+      <IconButton
+        icon="expand-outline"
+        label={t('library.tactic.present')}
+        onPress={() => navigation.navigate('TacticPresenter', { tacticId })}
+      />
+      <IconButton
+        icon="share-outline"
+        label={t('common.actions.share')}
+        onPress={() => navigation.navigate('Share', { subject: { kind: 'tactic', tacticId } })}
+      />
+    </>
+  );
+  return (
+    <ScreenLayout
+      header={<BackHeader actions={headerActions} />}
+      footer={
+        <Button
+          icon="create-outline"
+          label={t('library.tactic.editCopy')}
+          onPress={() => navigation.navigate('TacticEditor', { tacticId })}
+        />
+      }
+    >
+      <PageTitle label={label} title={formatTacticName(tactic, t)} />
+      <FittedBoardPlayer tactic={tactic} />
+      {guide && <DrillGuideCards guide={guide} />}
+      {!guide && tactic.notes !== '' && (
+        <GuideCard title={t('library.tactic.notes')}>
+          <AppText>{tactic.notes}</AppText>
+        </GuideCard>
+      )}
+    </ScreenLayout>
+  );
+}
