@@ -15,7 +15,7 @@ import { SetupError } from './SetupError';
 import { startMailInbox } from './startMailInbox';
 
 export const ROOT_DIRECTORY = path.join(__dirname, '../..');
-export const EMULATOR_LOG_PATH = path.join(ROOT_DIRECTORY, 'dev/.cache/emulators.log');
+const EMULATOR_LOG_PATH = path.join(ROOT_DIRECTORY, 'dev/.cache/emulators.log');
 
 const PREREQUISITES = {
   firebase:
@@ -23,7 +23,7 @@ const PREREQUISITES = {
   java: 'Java is not on PATH. The Firestore emulator needs Java 17 or later.',
 };
 
-type EmulatorOptions = {
+export type EmulatorOptions = {
   readonly ports: EmulatorPorts;
   /** The address to listen on. */
   readonly host: string;
@@ -33,7 +33,7 @@ type EmulatorOptions = {
   readonly dataDirectory?: string;
 };
 
-export type Emulators = {
+type Emulators = {
   /** Resolves when the emulators accept requests. */
   readonly ready: Promise<void>;
   /** Resolves when every port is free. */
@@ -137,11 +137,4 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
       await rm(runDirectory, { recursive: true, force: true });
     },
   };
-}
-
-/** Resolves when the process is asked to end, which then no longer ends it. */
-export function waitForExitSignal(): Promise<void> {
-  return new Promise((resolve) => {
-    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => resolve());
-  });
 }
