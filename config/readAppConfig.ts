@@ -25,7 +25,10 @@ export function readAppConfig(): AppConfig {
   });
   if (error) throw new Error(`Invalid settings; see .env.example.\n${z.prettifyError(error)}`);
   return {
-    firebase: { apiKey: data.EXPO_PUBLIC_FIREBASE_API_KEY, projectId: data.EXPO_PUBLIC_FIREBASE_PROJECT_ID },
+    firebase: {
+      apiKey: data.EXPO_PUBLIC_FIREBASE_API_KEY,
+      projectId: data.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    },
     legalUrls: { termsUrl: data.EXPO_PUBLIC_TERMS_URL, privacyUrl: data.EXPO_PUBLIC_PRIVACY_URL },
   };
 }

@@ -11,13 +11,20 @@ import { DevelopmentPanel } from './DevelopmentPanel';
 const OFFLINE_KEY = 'dev/isOffline';
 
 /** The switch is stored, so that a reload tries an offline launch. */
-async function restoreOfflineSwitch({ storage, offlineSwitch }: DevelopmentServices): Promise<void> {
+async function restoreOfflineSwitch({
+  storage,
+  offlineSwitch,
+}: DevelopmentServices): Promise<void> {
   offlineSwitch.set((await storage.getItem(OFFLINE_KEY)) === 'true');
   offlineSwitch.subscribe((isOffline) => void storage.setItem(OFFLINE_KEY, String(isOffline)));
 }
 
 /** The unchanged app, with the dev panel above it. */
-export function DevelopmentApp({ services }: { readonly services: DevelopmentServices }): ReactElement {
+export function DevelopmentApp({
+  services,
+}: {
+  readonly services: DevelopmentServices;
+}): ReactElement {
   const [isRunning, setIsRunning] = useState(false);
   useEffect(() => void restoreOfflineSwitch(services).then(() => setIsRunning(true)), [services]);
 

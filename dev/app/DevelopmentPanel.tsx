@@ -16,7 +16,11 @@ import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 import { SAMPLE_MEMBERS } from '../seed/sampleAccounts';
 import { SAMPLE_PASSWORD } from '../standIns/createFakeAuth';
-import { BILLING_SCRIPTS, type BillingScript, type FakeBilling } from '../standIns/createFakeBilling';
+import {
+  BILLING_SCRIPTS,
+  type BillingScript,
+  type FakeBilling,
+} from '../standIns/createFakeBilling';
 import type { Switch } from '../standIns/createSwitch';
 import type { DevelopmentServices } from './createDevelopmentServices';
 
@@ -25,8 +29,20 @@ type DevelopmentPanelProps = {
   readonly onSignIn: (email: string) => Promise<void>;
 };
 
-function StandInSwitchRow({ title, value }: { readonly title: string; readonly value: Switch }): ReactElement {
-  return <SwitchRow title={title} value={useSyncExternalStore(value.subscribe, value.get)} onChange={value.set} />;
+function StandInSwitchRow({
+  title,
+  value,
+}: {
+  readonly title: string;
+  readonly value: Switch;
+}): ReactElement {
+  return (
+    <SwitchRow
+      title={title}
+      value={useSyncExternalStore(value.subscribe, value.get)}
+      onChange={value.set}
+    />
+  );
 }
 
 function BillingSection({ billing }: { readonly billing: FakeBilling }): ReactElement {
@@ -37,8 +53,20 @@ function BillingSection({ billing }: { readonly billing: FakeBilling }): ReactEl
   };
   return (
     <Section title="Next store purchase">
-      <ChipGroup isWrapped options={BILLING_SCRIPTS.map((value) => ({ value, label: value }))} value={script} onChange={selectScript} />
-      {script === 'pending' && <Button label="Approve pending purchase" variant="outlined" isCompact onPress={billing.approvePendingPurchase} />}
+      <ChipGroup
+        isWrapped
+        options={BILLING_SCRIPTS.map((value) => ({ value, label: value }))}
+        value={script}
+        onChange={selectScript}
+      />
+      {script === 'pending' && (
+        <Button
+          label="Approve pending purchase"
+          variant="outlined"
+          isCompact
+          onPress={billing.approvePendingPurchase}
+        />
+      )}
     </Section>
   );
 }
@@ -61,17 +89,30 @@ export function DevelopmentPanel({ services, onSignIn }: DevelopmentPanelProps):
 
   return (
     <ThemeProvider>
-      <Touchable accessibilityLabel="Open dev panel" hitSlop={{ top: 8, bottom: 8 }} style={styles.handle} onPress={() => setIsOpen(true)}>
+      <Touchable
+        accessibilityLabel="Open dev panel"
+        hitSlop={{ top: 8, bottom: 8 }}
+        style={styles.handle}
+        onPress={() => setIsOpen(true)}
+      >
         <Icon name="construct" size={12} color="onInverseSurface" />
       </Touchable>
       <Modal visible={isOpen} onRequestClose={() => setIsOpen(false)}>
         <View style={styles.screen}>
           <ScrollView contentContainerStyle={styles.content}>
             <AppText variant="title">Dev panel</AppText>
-            <Section title="Test logins" trailing={<AppText variant="secondary">Password: {SAMPLE_PASSWORD}</AppText>}>
+            <Section
+              title="Test logins"
+              trailing={<AppText variant="secondary">Password: {SAMPLE_PASSWORD}</AppText>}
+            >
               <RowGroup>
                 {Object.values(SAMPLE_MEMBERS).map(({ email, displayName, role }) => (
-                  <ListRow key={email} title={`${displayName} (${role})`} subtitle={email} onPress={() => signIn(email)} />
+                  <ListRow
+                    key={email}
+                    title={`${displayName} (${role})`}
+                    subtitle={email}
+                    onPress={() => signIn(email)}
+                  />
                 ))}
               </RowGroup>
               {!!status && <Notice message={status} />}
@@ -104,5 +145,12 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.outline,
   },
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', gap: SPACING.lg, paddingHorizontal: SPACING.gutter, paddingVertical: 60 },
+  content: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: 60,
+  },
 }));

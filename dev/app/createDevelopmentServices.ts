@@ -22,12 +22,18 @@ export type DevelopmentServices = AppServices & {
 };
 
 /** Returns `service` with methods that reject with `error` while failureSwitch is on. */
-function addFailureSwitch<Service extends object>(service: Service, failureSwitch: Switch, error: Error): Service {
+function addFailureSwitch<Service extends object>(
+  service: Service,
+  failureSwitch: Switch,
+  error: Error,
+): Service {
   return mapValues(
     service,
     (method) =>
       (...parameters: unknown[]) =>
-        failureSwitch.get() ? Promise.reject(error) : (method as (...values: unknown[]) => unknown)(...parameters),
+        failureSwitch.get()
+          ? Promise.reject(error)
+          : (method as (...values: unknown[]) => unknown)(...parameters),
   ) as Service;
 }
 
@@ -66,7 +72,10 @@ export function createDevelopmentServices(): DevelopmentServices {
   return {
     ...device,
     connectivity,
-    auth: { ...addFailureSwitch(backend.auth, offlineSwitch, offlineError), signOut: backend.auth.signOut },
+    auth: {
+      ...addFailureSwitch(backend.auth, offlineSwitch, offlineError),
+      signOut: backend.auth.signOut,
+    },
     remoteStore: addFailureSwitch(backend.remoteStore, offlineSwitch, offlineError),
     serverFunctions: addFailureSwitch(backend.serverFunctions, offlineSwitch, offlineError),
     mediaStore: addFailureSwitch(mediaStore, offlineSwitch, offlineError),

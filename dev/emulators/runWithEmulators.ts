@@ -13,7 +13,12 @@ function rejectOnExitSignal(): Promise<never> {
 
 async function findFreePorts(): Promise<EmulatorPorts> {
   const findPort = (): Promise<number> => getPort({ host: LOOPBACK_HOST });
-  return { auth: await findPort(), firestore: await findPort(), functions: await findPort(), inbox: await findPort() };
+  return {
+    auth: await findPort(),
+    firestore: await findPort(),
+    functions: await findPort(),
+    inbox: await findPort(),
+  };
 }
 
 /**
@@ -21,7 +26,10 @@ async function findFreePorts(): Promise<EmulatorPorts> {
  * them when it ends or the process is interrupted. process.env names their addresses, for Firebase's
  * own libraries and for dev/testing/emulators/.
  */
-export async function runWithEmulators<Result>(task: () => Promise<Result>, options?: EmulatorOptions): Promise<Result> {
+export async function runWithEmulators<Result>(
+  task: () => Promise<Result>,
+  options?: EmulatorOptions,
+): Promise<Result> {
   const ports = options?.ports ?? (await findFreePorts());
   Object.assign(process.env, {
     EMULATOR_PORTS: JSON.stringify(ports),
@@ -30,7 +38,9 @@ export async function runWithEmulators<Result>(task: () => Promise<Result>, opti
     GCLOUD_PROJECT: PROJECT_ID,
     METADATA_SERVER_DETECTION: 'none',
   });
-  const emulators = await startEmulators(options ?? { host: LOOPBACK_HOST, publicHost: LOOPBACK_HOST, ports });
+  const emulators = await startEmulators(
+    options ?? { host: LOOPBACK_HOST, publicHost: LOOPBACK_HOST, ports },
+  );
   try {
     return await Promise.race([emulators.ready.then(task), rejectOnExitSignal()]);
   } finally {

@@ -11,7 +11,11 @@ import { WORKSPACE_ID } from '../seed/seedIds';
 import { SAMPLE_PASSWORD } from '../standIns/createFakeAuth';
 import { createFakeReceipt } from '../standIns/createFakeBilling';
 import { getAdminAuth } from '../testing/emulators/adminServices';
-import { addMember, createEmulatorStore, type EmulatorStore } from '../testing/emulators/createEmulatorStore';
+import {
+  addMember,
+  createEmulatorStore,
+  type EmulatorStore,
+} from '../testing/emulators/createEmulatorStore';
 
 async function createSampleUser({ userId, email }: Member): Promise<EmulatorStore> {
   const credentials = { email, password: SAMPLE_PASSWORD };
@@ -27,12 +31,21 @@ export async function seedEmulators(): Promise<void> {
   const { admin, coach, scorer } = SAMPLE_MEMBERS;
   const store = await createSampleUser(admin);
   await Promise.all([
-    createWorkspace(store, { workspaceId: WORKSPACE_ID, name: 'Riverside FC', kind: 'club', displayName: admin.displayName }),
+    createWorkspace(store, {
+      workspaceId: WORKSPACE_ID,
+      name: 'Riverside FC',
+      kind: 'club',
+      displayName: admin.displayName,
+    }),
     redeemReceipt(store, createFakeReceipt('active', computeAccountToken(admin.userId))),
   ]);
   await seedClub(store);
   await syncNow(store);
   const pendingCount = await countAllPendingRecords(store);
-  if (pendingCount > 0) throw new Error(`${pendingCount} seed records did not sync: ${JSON.stringify(store.getState().sync)}`);
-  for (const member of [coach, scorer]) await addMember(store, await createSampleUser(member), member);
+  if (pendingCount > 0)
+    throw new Error(
+      `${pendingCount} seed records did not sync: ${JSON.stringify(store.getState().sync)}`,
+    );
+  for (const member of [coach, scorer])
+    await addMember(store, await createSampleUser(member), member);
 }

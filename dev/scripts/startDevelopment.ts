@@ -25,13 +25,18 @@ const DATA_DIRECTORY = path.join(PROJECT_DIRECTORY, '.emulator-data');
 async function assertPortsAreFree(): Promise<void> {
   for (const [name, port] of Object.entries({ ...DEVELOPMENT_PORTS, expo: EXPO_PORT })) {
     if ((await getPort({ port })) !== port)
-      throw new SetupError(`Port ${port} (${name}) is in use. Stop the program that listens on it, then run npm run dev again.`);
+      throw new SetupError(
+        `Port ${port} (${name}) is in use. Stop the program that listens on it, then run npm run dev again.`,
+      );
   }
 }
 
 function findLanHost(): string {
   const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
-  return addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address ?? LOOPBACK_HOST;
+  return (
+    addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address ??
+    LOOPBACK_HOST
+  );
 }
 
 function printInstructions(isLocalOnly: boolean): void {
@@ -39,14 +44,24 @@ function printInstructions(isLocalOnly: boolean): void {
 Phone     ${isLocalOnly ? 'not reachable with --localhost' : 'scan the QR code below with Expo Go, on the same Wi-Fi'}
 Preview   http://localhost:${EXPO_PORT}
 Inbox     http://localhost:${DEVELOPMENT_PORTS.inbox}
-Logins    ${Object.values(SAMPLE_MEMBERS).map(({ email }) => email).join(', ')}
+Logins    ${Object.values(SAMPLE_MEMBERS)
+    .map(({ email }) => email)
+    .join(', ')}
 Password  ${SAMPLE_PASSWORD}
 The tab at the app's right edge opens the dev panel. Ctrl-C saves the data and stops everything.
 `);
 }
 
 function startExpo(isLocalOnly: boolean): ChildProcess {
-  const expoArguments = ['start', PROJECT_DIRECTORY, '--go', '--port', String(EXPO_PORT), '--host', isLocalOnly ? 'localhost' : 'lan'];
+  const expoArguments = [
+    'start',
+    PROJECT_DIRECTORY,
+    '--go',
+    '--port',
+    String(EXPO_PORT),
+    '--host',
+    isLocalOnly ? 'localhost' : 'lan',
+  ];
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     stdio: 'inherit',
     // Offline mode needs no Expo account.

@@ -13,7 +13,9 @@ function createObjectUrl(content: string | Uint8Array, type: string): string {
 
 /** Replaces the device services that the browser preview lacks. */
 export function createBrowserStandIns(): Partial<DeviceServices> {
-  const standIns = createDeviceStandIns({ deviceId: localStorage.getItem(DEVICE_ID_KEY) ?? undefined });
+  const standIns = createDeviceStandIns({
+    deviceId: localStorage.getItem(DEVICE_ID_KEY) ?? undefined,
+  });
   return {
     dateInput: textDateInput,
     async readDeviceId() {
@@ -36,12 +38,16 @@ export function createBrowserStandIns(): Partial<DeviceServices> {
     },
     shareSheet: {
       async shareFile({ name, mimeType, content }) {
-        Object.assign(document.createElement('a'), { download: name, href: createObjectUrl(content, mimeType) }).click();
+        Object.assign(document.createElement('a'), {
+          download: name,
+          href: createObjectUrl(content, mimeType),
+        }).click();
       },
       shareText: async (message) => void prompt('Share', message),
     },
     messageComposer: {
-      composeMessage: async (phoneNumber, text) => (confirm(`To ${phoneNumber}\n\n${text}`) ? 'sent' : 'cancelled'),
+      composeMessage: async (phoneNumber, text) =>
+        confirm(`To ${phoneNumber}\n\n${text}`) ? 'sent' : 'cancelled',
     },
     viewCapture: {
       async capturePng(view) {
