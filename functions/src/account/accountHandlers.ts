@@ -12,6 +12,7 @@ import { removeMember } from '../membership/memberHandlers';
 import { getMembersReference, queryUserMembers, readWorkspace } from '../membership/members';
 import { createLastAdminError } from '../membership/revokeAdminRights';
 import type { Handler } from '../shared/defineCallable';
+import { deleteSharingData } from '../sharing/sharingCleanup';
 import { deleteSubscriptionData } from '../subscription/purchaseClaims';
 import { getSignInCodeReference } from './signInCodes';
 
@@ -62,6 +63,7 @@ export const deleteUserAccount: Handler<'deleteUserAccount'> = async (
     else await removeMember(dependencies, member, caller);
   }
   await Promise.all([
+    deleteSharingData(firestore, caller.userId),
     deleteSubscriptionData(firestore, caller.userId),
     getSignInCodeReference(firestore, caller.email).delete(),
   ]);
