@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   'reanimated-color-picker',
   'standard-navigation',
   'react-error-boundary',
+  'immer',
 ];
 const COMMON = {
   testPathIgnorePatterns: ['/node_modules/', '\\.emulator\\.test\\.'],
