@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
+import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { LIST_CONTENT_STYLE } from '../../../components/ui/ScreenLayout';
+import { SPACING } from '../../../constants/theme';
 import { listLibraryRows } from '../../../domain/library/libraryRows';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
@@ -17,6 +19,11 @@ type LibraryTreeProps = {
   readonly expandedIds: ReadonlySet<string>;
   readonly renamedFolderId: string | null;
 };
+
+/** Keeps a folder that is being renamed above the keyboard. */
+function renderScrollView(props: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView bottomOffset={SPACING.xl} {...props} />;
+}
 
 export function LibraryTree({ expandedIds, renamedFolderId }: LibraryTreeProps): ReactElement {
   const ownTree = useAppState(selectOwnTree);
@@ -43,7 +50,7 @@ export function LibraryTree({ expandedIds, renamedFolderId }: LibraryTreeProps):
         )}
         ListHeaderComponent={isEmpty ? <LibraryEmptyState /> : null}
         ListFooterComponent={<LibraryLinks />}
-        renderScrollComponent={KeyboardAwareScrollView}
+        renderScrollComponent={renderScrollView}
         refreshControl={refreshControl}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
