@@ -6,6 +6,8 @@ import { ARROW_STROKES } from '../../domain/board/drawing/arrowShapes';
 import type { ArrowStyle } from '../../schemas/board';
 
 export const AnimatedPath = Animated.createAnimatedComponent(Path);
+/** Path data that draws nothing. */
+export const EMPTY_PATH = 'M0 0';
 
 type AnimatedArrowProps = {
   /** The result of traceArrow. */

@@ -96,6 +96,7 @@ export function usePlayback(
     [timeMs, stopTimeMs, startTimes],
   );
   const play = useCallback(() => start(0, null), [start]);
+  const pause = useCallback(() => setIsPlaying(false), []);
   const stop = useCallback(() => {
     timeMs.set(null);
     showFrame(null);
@@ -117,7 +118,7 @@ export function usePlayback(
     playhead,
     timeMs,
     play,
-    pause: () => setIsPlaying(false),
+    pause,
     toggle: () => (activeFrameIndex === null ? play() : setIsPlaying(!isPlaying)),
     playTransition: (fromFrameIndex) =>
       start(startTimes[fromFrameIndex] ?? 0, startTimes[fromFrameIndex + 1] ?? durationMs),

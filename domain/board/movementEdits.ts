@@ -1,5 +1,13 @@
-import { MAX_ARROW_BEND, type Board, type Movement, type Point } from '../../schemas/board';
-import { getFrame, listVisibleObjects } from './boardQueries';
+import { minBy } from 'es-toolkit/array';
+
+import {
+  MAX_ARROW_BEND,
+  type Board,
+  type Frame,
+  type Movement,
+  type Point,
+} from '../../schemas/board';
+import { getFrame, listVisibleObjects, type PositionedObject } from './boardQueries';
 import { editBoard, updatePosition, type BoardDraft } from './editBoard';
 import {
   BALL_RADIUS,
@@ -22,6 +30,12 @@ const BALL_OFFSET = PLAYER_RADIUS + BALL_RADIUS - 2;
 /** Canvas units within which a ball counts as a player's. */
 export const POSSESSION_RADIUS = 32;
 
+type TokenQuery = {
+  readonly point: Point;
+  readonly radius: number;
+  readonly kind?: 'player' | 'ball';
+};
+
 export function normalizeBend(bend: number): number {
   return roundCoordinate(clampValue(bend, -MAX_ARROW_BEND, MAX_ARROW_BEND));
 }
@@ -39,22 +53,23 @@ export function getPointAtFeet(
   return normalizePoint(toBoardPoint(layout, interpolatePoint(start, end, progress)));
 }
 
-/** Returns the id of the nearest movable ball within POSSESSION_RADIUS of `point`. */
-export function findBallNear(
-  board: Board,
-  frameIndex: number,
+/** Returns the nearest unpinned player or ball within `radius` canvas units of a board point. */
+export function findNearestToken(
+  board: Pick<Board, 'objects'>,
+  frame: Frame,
   layout: PitchLayout,
-  point: Point,
-): string | undefined {
+  { point, radius, kind }: TokenQuery,
+): PositionedObject | undefined {
   const center = toCanvasPoint(layout, point);
-  return listVisibleObjects(board.objects, getFrame(board, frameIndex))
-    .filter(({ object }) => object.kind === 'ball' && canHaveMovement(object))
-    .map(({ object, position }) => ({
-      id: object.id,
-      distance: measureDistance(center, toCanvasPoint(layout, position)),
-    }))
-    .filter(({ distance }) => distance <= POSSESSION_RADIUS)
-    .sort((left, right) => left.distance - right.distance)[0]?.id;
+  const measure = ({ position }: PositionedObject): number =>
+    measureDistance(center, toCanvasPoint(layout, position));
+  const tokens = listVisibleObjects(board.objects, frame).filter(
+    ({ object }) => canHaveMovement(object) && object.kind === (kind ?? object.kind),
+  );
+  return minBy(
+    tokens.filter((token) => measure(token) <= radius),
+    measure,
+  );
 }
 
 export function listCarriedBallIds(board: Board, frameIndex: number, playerId: string): string[] {
@@ -93,10 +108,14 @@ export function setMovement(
   objectId: string,
   movement: Movement,
 ): Board {
-  const start = getFrame(board, frameIndex).positions[objectId];
+  const frame = getFrame(board, frameIndex);
+  const start = frame.positions[objectId];
   if (!start) return board;
+  const ballQuery = { point: start, radius: POSSESSION_RADIUS, kind: 'ball' } as const;
   const ballId =
-    movement.style === 'dribble' ? findBallNear(board, frameIndex, layout, start) : undefined;
+    movement.style === 'dribble'
+      ? findNearestToken(board, frame, layout, ballQuery)?.object.id
+      : undefined;
   return editBoard(board, (draft) => {
     for (const carriedId of listCarriedBallIds(board, frameIndex, objectId)) {
       if (carriedId !== ballId) cancelMovement(draft, frameIndex, carriedId);

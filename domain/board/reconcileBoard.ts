@@ -22,14 +22,16 @@ function applyPins({ objects, frames }: Board): readonly Frame[] {
   });
 }
 
-/** Ends each movement at the next frame's position, and drops those that lead nowhere. */
+/**
+ * Ends each movement at the next frame's position, and drops those that lead nowhere. A ball that
+ * moves without its carrier becomes a pass.
+ */
 function alignMovements(
   frame: Frame,
   nextFrame: Frame | undefined,
   movableIds: ReadonlySet<string>,
 ): Frame {
   const movements: Record<string, Movement> = {};
-  let isChanged = false;
   for (const [id, movement] of Object.entries(frame.movements)) {
     const start = frame.positions[id];
     const end = nextFrame ? nextFrame.positions[id] : movement.end;
@@ -38,8 +40,14 @@ function alignMovements(
         ? movement
         : { ...movement, end: { x: end.x, y: end.y } };
     }
-    isChanged ||= movements[id] !== movement;
   }
+  for (const [id, { carrierId, ...movement }] of Object.entries(movements)) {
+    if (carrierId !== undefined && !movements[carrierId])
+      movements[id] = { ...movement, style: 'pass' };
+  }
+  const isChanged = Object.keys(frame.movements).some(
+    (id) => movements[id] !== frame.movements[id],
+  );
   return isChanged ? { ...frame, movements } : frame;
 }
 

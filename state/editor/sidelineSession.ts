@@ -1,0 +1,47 @@
+import { compact } from 'es-toolkit/array';
+
+import { PITCH_COLORS } from '../../constants/theme';
+import { parseBoard, serializeBoard } from '../../domain/board/boardCodec';
+import { buildSidelineBoard } from '../../domain/board/buildSidelineBoard';
+import { getMarkingsForPlayerCount } from '../../domain/board/formations';
+import { pickOpponentColor } from '../../domain/board/pickOpponentColor';
+import type { AppStore } from '../AppState';
+import { selectTactic } from '../library/tacticSelectors';
+import { createEditorSession, type EditorSession } from './editorSession';
+
+export type SidelineLineup = {
+  readonly teamId: string;
+  readonly matchId: string;
+  readonly playerIds: readonly string[];
+  readonly goalkeeperId: string | null;
+};
+
+/** Opens a board of the players on the pitch. Its edits stay in memory. */
+export function openSidelineSession(
+  store: AppStore,
+  { teamId, matchId, playerIds, goalkeeperId }: SidelineLineup,
+): EditorSession {
+  const state = store.getState();
+  const match = state.records.matches.get(matchId);
+  const formation = selectTactic(state, match?.formationTacticId ?? null);
+  const playersPerSide = match?.playersPerSide ?? playerIds.length;
+  const board = buildSidelineBoard({
+    players: compact(playerIds.map((id) => state.records.players.get(id))),
+    goalkeeperId,
+    playersPerSide,
+    formationBoard: formation ? parseBoard(formation.board) : null,
+    positionIdByPlayerId: match?.positionIdByPlayerId ?? {},
+  });
+  const homeColor = state.records.teams.get(teamId)?.kitColor ?? PITCH_COLORS.home;
+  return createEditorSession({
+    name: store.i18n.t('editor.sideline.title'),
+    type: 'matchTactic',
+    tags: [],
+    notes: '',
+    pitch: 'full',
+    markings: getMarkingsForPlayerCount(playersPerSide),
+    homeColor,
+    awayColor: pickOpponentColor(homeColor),
+    board: serializeBoard(board),
+  });
+}
