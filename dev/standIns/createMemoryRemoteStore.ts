@@ -59,9 +59,11 @@ export function createMemoryRemoteStore(
   const isValidWrite = (write: RemoteWrite): boolean => {
     const data = write.data as DocumentData;
     const stored = documents.get(write.path)?.data ?? { ...data, revision: 0 };
+    const original = documents.get(write.path.replace(/_[^/]*$/, ''))?.data;
     return (
+      !original?.purgedAt &&
       data.revision === Number(stored.revision) + 1 &&
-      ['ownerId', 'createdBy', 'purgedAt'].every((field) => data[field] === stored[field]) &&
+      ['ownerId', 'createdBy'].every((field) => data[field] === stored[field]) &&
       !remoteStore.isRefused(write)
     );
   };
