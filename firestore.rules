@@ -9,8 +9,11 @@ service cloud.firestore {
 
     // Value types. Each collection's checks mirror its schema in schemas/.
 
+    // size() counts an emoji twice and the schemas once, so a longer text is counted again.
     function isText(value, minLength, maxLength) {
-      return value is string && value.size() >= minLength && value.size() <= maxLength;
+      return value is string
+        && value.size() >= minLength
+        && (value.size() <= maxLength || value.replace('(?s).', 'x').size() <= maxLength);
     }
     function isInteger(value, minimum, maximum) {
       return value is int && value >= minimum && value <= maximum;

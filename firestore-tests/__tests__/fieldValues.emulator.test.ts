@@ -84,9 +84,12 @@ describe.each(COLLECTION_NAMES)('%s', (collection) => {
   });
 });
 
-it.each(['é', '⚽', '🥅'])('accepts the longest name of "%s" that the schema does', async (character) => {
-  const name = range(1, 62)
-    .map((count) => character.repeat(count))
-    .findLast((text) => COLLECTIONS.folders.fieldsSchema.shape.name.safeParse(text).success);
-  expect(await isAccepted('folders', buildDocument('folders', 'admin', { name }))).toBe(true);
-});
+it.each(['é', '⚽', '🥅'])(
+  'accepts the longest name of "%s" that the schema does',
+  async (character) => {
+    const name = range(1, 62)
+      .map((count) => character.repeat(count))
+      .findLast((text) => COLLECTIONS.folders.fieldsSchema.shape.name.safeParse(text).success);
+    expect(await isAccepted('folders', buildDocument('folders', 'admin', { name }))).toBe(true);
+  },
+);

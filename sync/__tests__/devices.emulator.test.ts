@@ -2,17 +2,42 @@ import { range } from 'es-toolkit/math';
 
 import { seedClub } from '../../dev/seed/seedClub';
 import { U16_TEAM_ID } from '../../dev/seed/seedIds';
-import { createAdminStore, createMemberStore, createSecondDeviceStore, getIdentity } from '../../dev/testing/emulators/createEmulatorStore';
-import { createTeamAdminStore, FIELDS, syncInOrder, TEAM_ID } from '../../dev/testing/sync/emulatorClub';
+import {
+  createAdminStore,
+  createMemberStore,
+  createSecondDeviceStore,
+  getIdentity,
+} from '../../dev/testing/emulators/createEmulatorStore';
+import {
+  createTeamAdminStore,
+  FIELDS,
+  syncInOrder,
+  TEAM_ID,
+} from '../../dev/testing/sync/emulatorClub';
 import { getMatchStatistics } from '../../domain/matches/matchLog';
 import { RemoteStoreError } from '../../services/remoteStore';
 import type { AppStore } from '../../state/AppState';
 import { createFolder, reorderFolder } from '../../state/library/folderActions';
 import { selectOwnTree } from '../../state/library/librarySelectors';
-import { createRecord, loadMatchStats, updateRecord, writeRecords } from '../../state/records/writeRecords';
-import { endMatch, endPeriod, startMatch, startNextPeriod } from '../../state/scorebook/clockActions';
+import {
+  createRecord,
+  loadMatchStats,
+  updateRecord,
+  writeRecords,
+} from '../../state/records/writeRecords';
+import {
+  endMatch,
+  endPeriod,
+  startMatch,
+  startNextPeriod,
+} from '../../state/scorebook/clockActions';
 import { recordEvent, substitutePlayers, undoLastEvent } from '../../state/scorebook/eventActions';
-import { discardRefusedChanges, pullMatchStats, runSync, syncNow } from '../../state/sync/syncActions';
+import {
+  discardRefusedChanges,
+  pullMatchStats,
+  runSync,
+  syncNow,
+} from '../../state/sync/syncActions';
 import { CURSOR_OVERLAP_MS } from '../cursors';
 
 async function createClubWithTwoCoaches() {
@@ -32,7 +57,11 @@ async function createClubWithScorer() {
   createRecord(coach, 'matches', FIELDS.matches, 'match-1');
   await syncInOrder(coach, scorer);
   await loadMatchStats(scorer, 'match-1');
-  startMatch(scorer, 'match-1', { lineup: ['keeper', 'nine'], bench: ['ten'], goalkeeperId: 'keeper' });
+  startMatch(scorer, 'match-1', {
+    lineup: ['keeper', 'nine'],
+    bench: ['ten'],
+    goalkeeperId: 'keeper',
+  });
   return { coach, scorer };
 }
 
@@ -102,7 +131,12 @@ it('keeps the later one when two coaches create the same id offline', async () =
   const { coach, otherCoach } = await createClubWithTwoCoaches();
   createRecord(coach, 'playerDetails', FIELDS.playerDetails, 'player-1');
   otherCoach.services.clock.advance(60_000);
-  createRecord(otherCoach, 'playerDetails', { teamId: TEAM_ID, birthDate: '2011-04-03' }, 'player-1');
+  createRecord(
+    otherCoach,
+    'playerDetails',
+    { teamId: TEAM_ID, birthDate: '2011-04-03' },
+    'player-1',
+  );
   await syncInOrder(coach, otherCoach, coach);
   const { playerDetails } = coach.getState().records;
   expect(playerDetails.get('player-1')?.birthDate).toBe('2011-04-03');
@@ -140,9 +174,10 @@ it("shows a match that a scorer ran offline as final, with the same figures, on 
   await syncInOrder(scorer, coach);
 
   const getStatistics = (store: AppStore) =>
-    getMatchStatistics(store.getState().statsByMatchId.get('match-1')!);
+    getMatchStatistics(store.getState().statsByMatchId.get('match-1')!).statisticsByPlayerId;
   const summary = coach.getState().matchSummaries.get('match-1');
   expect(summary).toMatchObject({ status: 'final', goalsFor: 2, goalsAgainst: 1 });
+  expect(getStatistics(coach).ten).toMatchObject({ goalCount: 1, secondsPlayed: 25 * 60 });
   expect(getStatistics(coach)).toEqual(getStatistics(scorer));
 });
 
@@ -169,7 +204,7 @@ it("pulls a live match's new goal without a full sync", async () => {
   expect(summary).toMatchObject({ status: 'live', goalsFor: 1 });
 });
 
-it("keeps only the refused edit of a team that was taken from a coach", async () => {
+it('keeps only the refused edit of a team that was taken from a coach', async () => {
   const { admin, coach } = await createClubWithTwoCoaches();
   updateRecord(coach, 'players', 'player-1', { number: 10 });
   await removeFromTeam(admin, coach);
@@ -211,7 +246,7 @@ it('misses no document when it pulls during 6 concurrent writers', async () => {
   const writing = Promise.all(
     writers.map(async (writer) => {
       for (const batchLength of range(20).map((index) => 1 + (index % 10))) {
-        for (const _ of range(batchLength)) createRecord(writer, 'players', FIELDS.players);
+        range(batchLength).forEach(() => createRecord(writer, 'players', FIELDS.players));
         await runSync(writer, 'push');
       }
     }),

@@ -1,10 +1,24 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { getAdminFirestore } from '../../../../dev/testing/emulators/adminServices';
-import { createMemberStore, createSecondDeviceStore, getIdentity } from '../../../../dev/testing/emulators/createEmulatorStore';
-import { createTeamAdminStore, FIELDS, syncInOrder, TEAM_ID } from '../../../../dev/testing/sync/emulatorClub';
+import {
+  createMemberStore,
+  createSecondDeviceStore,
+  getIdentity,
+} from '../../../../dev/testing/emulators/createEmulatorStore';
+import {
+  createTeamAdminStore,
+  FIELDS,
+  syncInOrder,
+  TEAM_ID,
+} from '../../../../dev/testing/sync/emulatorClub';
 import type { AppStore } from '../../../../state/AppState';
-import { createRecord, deleteRecord, restoreRecord, updateRecord } from '../../../../state/records/writeRecords';
+import {
+  createRecord,
+  deleteRecord,
+  restoreRecord,
+  updateRecord,
+} from '../../../../state/records/writeRecords';
 import { runDailyPurge } from '../createPurgeFunctions';
 
 function purgeAfter(dayCount: number) {
@@ -29,9 +43,15 @@ it('strips a tactic 30 days after its deletion', async () => {
   const store = await createStoreWithDeletedTactic();
   await purgeAfter(30);
   const [document] = await readDocuments(store, 'tactics');
-  expect(Object.keys(document!).sort()).toEqual(
-    ['createdBy', 'id', 'ownerId', 'purgedAt', 'revision', 'seenVersions', 'updatedAt'],
-  );
+  expect(Object.keys(document!).sort()).toEqual([
+    'createdBy',
+    'id',
+    'ownerId',
+    'purgedAt',
+    'revision',
+    'seenVersions',
+    'updatedAt',
+  ]);
 });
 
 it("removes a purged tactic from the device's trash", async () => {
