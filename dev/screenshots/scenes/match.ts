@@ -1,3 +1,92 @@
+import type { Page } from 'playwright-core';
+
+import { updateRecord } from '../../../state/records/writeRecords';
+import { seedClub } from '../../seed/seedClub';
+import { MATCH_IDS, TACTIC_IDS, U10_TEAM_ID, U16_TEAM_ID } from '../../seed/seedIds';
+import { seedTeams } from '../../seed/seedTeams';
 import type { Scene } from '../Scene';
 
-export const matchScenes: readonly Scene[] = [];
+const store = { seed: seedClub };
+const nextMatch = { matchId: MATCH_IDS.u16Next };
+const lastMatch = { matchId: MATCH_IDS.u16Last };
+const unpickedMatch = { matchId: 'u10-match-15' };
+const LONG_NAME = 'Borussia Mönchengladbach Jugendleistungszentrum Under-Sixteen Development Squad';
+
+function scrollToText(page: Page, text: string): Promise<void> {
+  return page
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate((element) => element.scrollIntoView());
+}
+
+function createSeasonScene(name: string, teamId: string, sectionTitle?: string): Scene {
+  return {
+    name: `match-season-${name}`,
+    store,
+    routes: [{ name: 'TeamDetail', params: { teamId } }],
+    async interact(page) {
+      await page.getByRole('tab', { name: 'Stats' }).click();
+      if (sectionTitle) await scrollToText(page, sectionTitle);
+    },
+  };
+}
+
+export const matchScenes: readonly Scene[] = [
+  { name: 'match-detail', store, routes: [{ name: 'MatchDetail', params: nextMatch }] },
+  { name: 'match-detail-final', store, routes: [{ name: 'MatchDetail', params: lastMatch }] },
+  {
+    name: 'match-detail-scorer',
+    store: { ...store, role: 'scorer' },
+    routes: [{ name: 'MatchDetail', params: nextMatch }],
+  },
+  {
+    name: 'match-detail-plan',
+    store,
+    prepare: (appStore) =>
+      updateRecord(appStore, 'matches', MATCH_IDS.u16Last, {
+        planNotes: 'Press their left back from goal kicks. Moreau takes corners.',
+        planTacticIds: [TACTIC_IDS.highPress, TACTIC_IDS.corner, 'deleted'],
+      }),
+    routes: [{ name: 'MatchDetail', params: lastMatch }],
+    interact: (page) => scrollToText(page, 'Match plan'),
+  },
+  { name: 'match-missing', routes: [{ name: 'MatchDetail', params: nextMatch }] },
+  {
+    name: 'match-notes',
+    store,
+    routes: [{ name: 'MatchNotes', params: { ...nextMatch, phase: 'plan' } }],
+  },
+  { name: 'match-lineup', store, routes: [{ name: 'Lineup', params: nextMatch }] },
+  { name: 'match-lineup-empty', store, routes: [{ name: 'Lineup', params: unpickedMatch }] },
+  {
+    name: 'match-lineup-picker',
+    store,
+    routes: [{ name: 'Lineup', params: nextMatch }],
+    interact: (page) => page.getByRole('button', { name: /^Goalkeeper/ }).click(),
+  },
+  {
+    name: 'match-lineup-scorer',
+    store: { ...store, role: 'scorer' },
+    routes: [{ name: 'Lineup', params: nextMatch }],
+  },
+  { name: 'match-report', store, routes: [{ name: 'MatchReport', params: lastMatch }] },
+  {
+    name: 'match-report-timeline',
+    store,
+    routes: [{ name: 'MatchReport', params: lastMatch }],
+    interact: (page) => scrollToText(page, 'Timeline'),
+  },
+  { name: 'match-report-not-started', store, routes: [{ name: 'MatchReport', params: nextMatch }] },
+  {
+    name: 'match-report-long-name',
+    store,
+    prepare: (appStore) =>
+      updateRecord(appStore, 'matches', MATCH_IDS.u10Last, { opponent: LONG_NAME }),
+    routes: [{ name: 'MatchReport', params: { matchId: MATCH_IDS.u10Last } }],
+  },
+  createSeasonScene('record', U16_TEAM_ID),
+  createSeasonScene('totals', U16_TEAM_ID, 'Team totals'),
+  createSeasonScene('playing-time', U16_TEAM_ID, 'Playing time'),
+  createSeasonScene('players', U10_TEAM_ID, 'Players'),
+  { ...createSeasonScene('empty', U16_TEAM_ID), store: { seed: seedTeams } },
+];

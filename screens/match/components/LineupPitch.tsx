@@ -1,0 +1,131 @@
+import type { TFunction } from 'i18next';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { PitchView } from '../../../components/board/PitchView';
+import { AppText } from '../../../components/ui/AppText';
+import { Icon } from '../../../components/ui/Icon';
+import { ShirtNumber } from '../../../components/ui/ShirtNumber';
+import { Touchable } from '../../../components/ui/Touchable';
+import { PITCH_COLORS, RADIUS, SPACING } from '../../../constants/theme';
+import {
+  createPitchLayout,
+  fitViewport,
+  toViewPoint,
+  type PitchSettings,
+} from '../../../domain/board/pitchLayout';
+import type { LineupSlot } from '../../../domain/lineups/lineup';
+import { getFullName, getShortName } from '../../../domain/teams/playerNames';
+
+const TOKEN_SIZE = 34;
+const SLOT_WIDTH = 72;
+const MAX_HEIGHT = 560;
+
+export function getSlotName(t: TFunction, slotIndex: number): string {
+  return slotIndex === 0
+    ? t('match.lineup.goalkeeper')
+    : t('match.lineup.position', { number: slotIndex + 1 });
+}
+
+type LineupPitchProps = {
+  readonly formation: PitchSettings;
+  readonly slots: readonly LineupSlot[];
+  readonly kitColor: string;
+  readonly onPressSlot: (slotIndex: number) => void;
+};
+
+export function LineupPitch({
+  formation,
+  slots,
+  kitColor,
+  onPressSlot,
+}: LineupPitchProps): ReactElement {
+  const { t } = useTranslation();
+  const [width, setWidth] = useState(useWindowDimensions().width - 2 * SPACING.gutter);
+  const viewport = useMemo(() => {
+    const layout = createPitchLayout(formation);
+    return fitViewport(formation, {
+      width,
+      height: Math.min(MAX_HEIGHT, (width * layout.height) / layout.width),
+    });
+  }, [formation, width]);
+  return (
+    <View
+      style={styles.frame}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+    >
+      <PitchView viewport={viewport}>
+        {slots.map(({ position, player }, index) => {
+          const { x, y } = toViewPoint(viewport, position);
+          return (
+            <Touchable
+              key={position.id}
+              accessibilityLabel={t('match.lineup.slot', {
+                position: getSlotName(t, index),
+                name: player ? getFullName(player) : t('match.lineup.empty'),
+              })}
+              onPress={() => onPressSlot(index)}
+              style={[styles.slot, { left: x - SLOT_WIDTH / 2, top: y - TOKEN_SIZE / 2 }]}
+            >
+              {player ? (
+                <>
+                  <ShirtNumber
+                    number={player.number}
+                    kitColor={index === 0 ? PITCH_COLORS.goalkeeper : kitColor}
+                    size={TOKEN_SIZE}
+                  />
+                  <AppText
+                    variant="caption"
+                    color="onScoreboard"
+                    numberOfLines={1}
+                    allowFontScaling={false}
+                    style={styles.name}
+                  >
+                    {getShortName(player)}
+                  </AppText>
+                </>
+              ) : (
+                <View style={styles.emptyToken}>
+                  {index === 0 ? (
+                    <AppText variant="caption" color="onScoreboard" allowFontScaling={false}>
+                      {t('match.lineup.goalkeeperInitials')}
+                    </AppText>
+                  ) : (
+                    <Icon name="add" size={20} color="onScoreboard" />
+                  )}
+                </View>
+              )}
+            </Touchable>
+          );
+        })}
+      </PitchView>
+    </View>
+  );
+}
+
+const SHADE_COLOR = '#12291EB3';
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', borderRadius: RADIUS.card },
+  slot: { position: 'absolute', width: SLOT_WIDTH, height: 52, alignItems: 'center', gap: 2 },
+  name: {
+    maxWidth: '100%',
+    overflow: 'hidden',
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: 6,
+    backgroundColor: SHADE_COLOR,
+  },
+  emptyToken: {
+    width: TOKEN_SIZE,
+    height: TOKEN_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: TOKEN_SIZE / 2,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: PITCH_COLORS.line,
+    backgroundColor: SHADE_COLOR,
+  },
+});
