@@ -78,13 +78,12 @@ export const club = {
     noTeams: 'There are no teams yet. Add one under Teams, then assign it here.',
     roles: {
       admin: 'Sees every team, and manages members.',
-      coach: 'Builds a library, and runs the teams chosen below.',
-      scorer: 'Sees the schedule and scores matches for the teams chosen below.',
+      coach: 'Builds a library, and runs their teams.',
+      scorer: 'Sees the schedule and scores matches for their teams.',
     },
   },
   member: {
     saved: 'Role and teams saved for {{name}}.',
-    remove: 'Remove from workspace',
     removeTitle: 'Remove {{name}}?',
     removeMessage:
       'They lose access at once. Their tactics, sessions and reports go to you, and team records stay.',

@@ -1,13 +1,20 @@
 export const settings = {
   sessionExpired: 'Your sign-in has expired. Your work is safe on this phone.',
   switchWorkspace: 'Switch workspace',
-  members: { club: 'Club and members', personal: 'Members' },
+  members: {
+    club: 'Club and members',
+    personal: 'Members',
+    awaiting_one: '{{count}} person is waiting for a team',
+    awaiting_other: '{{count}} people are waiting for a team',
+  },
   sync: 'Sync',
   shareLinks: 'Shared links',
   subscription: { title: 'Subscription', active: 'Pro', free: 'Free plan' },
   export: {
     title: 'Export my data',
     subtitle: 'Everything on this phone, as one JSON file',
+    incomplete:
+      '{{workspace}} hasn’t synced to this phone yet. Open it while online, then export again.',
     fileName: 'Rondobook data',
   },
   signOut: {

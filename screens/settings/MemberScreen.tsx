@@ -58,7 +58,21 @@ function MemberEditor({ member }: { readonly member: Member }): ReactElement {
 
   return (
     <ScreenLayout
-      header={<BackHeader />}
+      header={
+        <BackHeader
+          actions={
+            !isSelf && (
+              <Button
+                label={t('common.actions.remove')}
+                variant="danger"
+                isCompact
+                isLoading={removal.isRunning}
+                onPress={confirmRemoval}
+              />
+            )
+          }
+        />
+      }
       footer={
         <Button
           label={t('common.actions.save')}
@@ -73,14 +87,6 @@ function MemberEditor({ member }: { readonly member: Member }): ReactElement {
         <AppText color="textSecondary">{member.email}</AppText>
       </View>
       <AccessFields roles={ROLES} value={access} onChange={setAccess} />
-      {!isSelf && (
-        <Button
-          label={t('club.member.remove')}
-          variant="danger"
-          isLoading={removal.isRunning}
-          onPress={confirmRemoval}
-        />
-      )}
     </ScreenLayout>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ExportDataRow } from '../../components/account/ExportDataRow';
 import { describeMembership } from '../../components/account/WorkspaceList';
+import { Badge } from '../../components/ui/Badge';
 import { RowGroup } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
@@ -13,6 +14,7 @@ import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import { useSyncLabel } from '../../hooks/useSyncLabel';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { selectMembership } from '../../state/account/accountSelectors';
+import { selectAwaitingCount } from '../../state/account/memberSelectors';
 import { selectIsSubscribed } from '../../state/subscription/subscriptionSelectors';
 import { ProfileCard } from './components/ProfileCard';
 import { SignOutRow } from './components/SignOutRow';
@@ -27,6 +29,7 @@ export function SettingsScreen(): ReactElement | null {
   const isSubscribed = useAppState((state) =>
     selectIsSubscribed(state, store.services.clock.getTime()),
   );
+  const awaitingCount = useAppState(selectAwaitingCount);
   const syncLabel = useSyncLabel();
   const refreshControl = useSyncRefresh();
   if (!user || !membership) return null;
@@ -53,7 +56,14 @@ export function SettingsScreen(): ReactElement | null {
         <ListRow
           icon="people-outline"
           title={t(`settings.members.${workspace.kind}`)}
-          subtitle={describeMembership(membership, t)}
+          subtitle={
+            awaitingCount > 0
+              ? t('settings.members.awaiting', { count: awaitingCount })
+              : describeMembership(membership, t)
+          }
+          trailing={
+            awaitingCount > 0 ? <Badge tone="warning" label={String(awaitingCount)} /> : undefined
+          }
           onPress={() => navigation.navigate('Members')}
         />
         <ListRow

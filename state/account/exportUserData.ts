@@ -2,7 +2,7 @@ import { omit } from 'es-toolkit/object';
 
 import { toCalendarDate } from '../../domain/dates/calendarDates';
 import { buildFileName } from '../../exports/buildFileName';
-import type { Membership } from '../../schemas/account';
+import type { Member, Membership, Workspace } from '../../schemas/account';
 import { COLLECTION_NAMES } from '../../schemas/collections';
 import type { AppStore } from '../AppState';
 import { selectEntitlement } from '../subscription/subscriptionSelectors';
@@ -11,14 +11,18 @@ import { readRepository } from './storedWorkspaces';
 
 const EXPORT_FORMAT_VERSION = 1;
 
+type ExportedWorkspace = Workspace &
+  Pick<Member, 'role' | 'teamIds'> & {
+    readonly lastSyncedAt: number | null;
+    readonly records: object;
+  };
+
 async function exportWorkspace(
   store: AppStore,
   { workspace, member }: Membership,
-): Promise<object> {
+): Promise<ExportedWorkspace> {
   const repository = await readRepository(store, workspace.id);
-  await Promise.all(
-    [...repository.snapshot.matchSummaries.keys()].map((id) => repository.loadStats(id)),
-  );
+  await Promise.all(repository.listStatMatchIds().map((id) => repository.loadStats(id)));
   const records = COLLECTION_NAMES.map((name) => [
     name,
     repository
@@ -29,12 +33,16 @@ async function exportWorkspace(
     ...workspace,
     role: member.role,
     teamIds: member.teamIds,
+    lastSyncedAt: repository.checkpoint.value.lastSyncedAt,
     records: Object.fromEntries(records),
   };
 }
 
-/** Shares one JSON file with every record that this device holds for the user, synced or not. */
-export async function exportUserData(store: AppStore): Promise<void> {
+/**
+ * Shares one JSON file with every record that this device holds for the user, synced or not. Resolves
+ * to the workspaces that never synced here, whose server records the file lacks.
+ */
+export async function exportUserData(store: AppStore): Promise<readonly Workspace[]> {
   const { clock, shareSheet } = store.services;
   const { user, memberships } = requireAccount(store);
   const now = clock.getTime();
@@ -52,4 +60,5 @@ export async function exportUserData(store: AppStore): Promise<void> {
     mimeType: 'application/json',
     content: JSON.stringify(data, null, 2),
   });
+  return data.workspaces.filter(({ lastSyncedAt }) => lastSyncedAt === null);
 }

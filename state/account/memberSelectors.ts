@@ -16,6 +16,11 @@ export const selectMembers = createSelector([selectMembership], (membership): re
   ),
 );
 
+/** The number of members who wait for the user, as an admin, to give them a team. */
+export const selectAwaitingCount = createSelector([selectMembership], (membership) =>
+  membership?.member.role === 'admin' ? membership.colleagues.filter(isAwaitingTeam).length : 0,
+);
+
 export const selectSortedMemberships = createSelector(
   [(state) => state.account?.memberships],
   (memberships) =>

@@ -1,8 +1,7 @@
-import { sum, sumBy } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math';
 
 import { RecordRepository } from '../../repositories/records/RecordRepository';
 import { getWorkspacePrefix } from '../../repositories/storageKeys';
-import { COLLECTION_NAMES } from '../../schemas/collections';
 import type { AppStore } from '../AppState';
 import { requireAccount } from './requireAccount';
 
@@ -20,10 +19,7 @@ export async function readRepository(
 
 export async function countPendingRecords(store: AppStore, workspaceId: string): Promise<number> {
   const repository = await readRepository(store, workspaceId);
-  return sumBy(
-    COLLECTION_NAMES,
-    (name) => repository.listEntries(name).filter((entry) => entry.isPending).length,
-  );
+  return repository.listPendingChanges().length;
 }
 
 /** Counts the unsynced records of every workspace, open or not. */

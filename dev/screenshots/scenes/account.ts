@@ -24,12 +24,20 @@ function signUpNewUser(store: TestStore): Promise<void> {
   return signUp(store, { email: EMAIL, password: SAMPLE_PASSWORD });
 }
 
+/** Changes the open membership on the device and in the remote store, from which sync reads it again. */
 async function changeMembership(
   store: TestStore,
   getChanges: (membership: Membership) => Partial<Membership>,
 ): Promise<void> {
-  const membership = selectMembership(store.getState());
-  if (membership) await saveMembership(store, { ...membership, ...getChanges(membership) });
+  const current = selectMembership(store.getState());
+  if (!current) return;
+  const membership = { ...current, ...getChanges(current) };
+  const { remoteStore } = store.services;
+  const path = `workspaces/${membership.workspace.id}`;
+  remoteStore.setDocument(path, membership.workspace);
+  for (const member of membership.colleagues)
+    remoteStore.setDocument(`${path}/members/${member.userId}`, member);
+  await saveMembership(store, membership);
 }
 
 function addPersonalWorkspace(store: TestStore): Promise<void> {
@@ -115,7 +123,7 @@ export const accountScenes: readonly Scene[] = [
   { name: 'auth-reauthenticate', routes: [{ name: 'Reauthenticate' }] },
   {
     name: 'auth-removed',
-    store: CLUB,
+    store: { ...CLUB, isOnline: false },
     async prepare(store) {
       await addPersonalWorkspace(store);
       await changeMembership(store, () => ({ isRevoked: true }));

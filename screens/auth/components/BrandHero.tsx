@@ -5,33 +5,44 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { AppText } from '../../../components/ui/AppText';
 import { PITCH_COLORS, RADIUS, SPACING } from '../../../constants/theme';
-import { createStylesHook, useThemeColors } from '../../../hooks/useTheme';
+import { createStylesHook } from '../../../hooks/useTheme';
 import { BrandMark } from './BrandMark';
 
-/** Below this window height, the hero shrinks to one row so that the form stays in view. */
-const MIN_TALL_HEIGHT = 740;
+/** Below this window height, the illustration is left out so that the form stays in view. */
+const MIN_ILLUSTRATED_HEIGHT = 760;
 
-/** A give-and-go at the edge of the penalty area. */
+/** A give-and-go into the penalty area, on grass that extends to any aspect ratio. */
 function MoveIllustration(): ReactElement {
-  const { scoreboardControl } = useThemeColors();
-  const { line, home, away, selection } = PITCH_COLORS;
+  const { grass, grassStripe, line, home, away, awayGoalkeeper, selection } = PITCH_COLORS;
   return (
-    <Svg width={230} height={170} viewBox="0 0 230 170" aria-hidden>
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox="0 0 700 190"
+      preserveAspectRatio="xMaxYMid slice"
+      aria-hidden
+    >
+      <Rect width={700} height={190} fill={grass} />
       <Path
-        d="M230 14H150v142h80M230 52h-30v66h30M150 58a36 36 0 0 0 0 54"
-        stroke={scoreboardControl}
-        strokeWidth={2}
-        fill="none"
+        d="M0 0v190M100 0v190M200 0v190M300 0v190M400 0v190M500 0v190M600 0v190M700 0v190"
+        stroke={grassStripe}
+        strokeWidth={50}
       />
       <G stroke={line} strokeWidth={2} strokeLinecap="round" strokeLinejoin="round" fill="none">
-        <Path d="M48 42 98 88M88 87l10 1-2-10M124 90l44-40M158 51l10-1-2 10" />
-        <Path d="M54 27Q110 12 164 32" stroke={selection} strokeDasharray="5 6" />
-        <Path d="m157 24 8 8-11 2" stroke={selection} />
-        <Circle cx={37} cy={32} r={11} fill={home} />
-        <Circle cx={111} cy={101} r={11} fill={home} />
-        <Rect x={102} y={42} width={20} height={20} rx={6} fill={away} />
+        <Path
+          d="M684 0v190M684 14h-92v162h92M684 58h-32v74h32M592 62a42 42 0 0 0 0 66M250 0v190M200 95a50 50 0 1 0 100 0a50 50 0 1 0-100 0"
+          strokeOpacity={0.55}
+        />
+        <Path d="m450 78 58 50m-11-2 11 2-3-11M538 131l70-58m-11 2 11-2-4 10" />
+        <Path d="M453 57q76-34 146-6" stroke={selection} strokeDasharray="5 7" />
+        <Path d="m592 42 8 9-12 2" stroke={selection} />
+        <Circle cx={436} cy={66} r={13} fill={home} />
+        <Circle cx={523} cy={142} r={13} fill={home} />
+        <Rect x={506} y={66} width={24} height={24} rx={7} fill={away} />
+        <Rect x={604} y={126} width={24} height={24} rx={7} fill={away} />
+        <Rect x={654} y={83} width={24} height={24} rx={7} fill={awayGoalkeeper} />
       </G>
-      <Circle cx={177} cy={40} r={6} fill={line} />
+      <Circle cx={619} cy={62} r={7} fill={line} />
     </Svg>
   );
 }
@@ -39,42 +50,32 @@ function MoveIllustration(): ReactElement {
 export function BrandHero(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const isTall = useWindowDimensions().height >= MIN_TALL_HEIGHT;
+  const isIllustrated = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   return (
-    <View style={[styles.hero, isTall ? styles.tall : styles.compact]}>
-      {isTall && (
+    <View style={styles.hero}>
+      {isIllustrated && (
         <View style={styles.illustration}>
           <MoveIllustration />
         </View>
       )}
-      <BrandMark size={isTall ? 64 : 52} />
-      <View style={styles.text}>
-        <AppText variant="title" color="onScoreboard">
-          {t('common.appName')}
-        </AppText>
-        <AppText variant="bodyStrong" color="onScoreboardSecondary">
-          {t('auth.tagline')}
-        </AppText>
+      <View style={styles.brand}>
+        <BrandMark size={58} />
+        <View style={styles.text}>
+          <AppText variant="title" color="onScoreboard">
+            {t('common.appName')}
+          </AppText>
+          <AppText variant="bodyStrong" color="onScoreboardSecondary">
+            {t('auth.tagline')}
+          </AppText>
+        </View>
       </View>
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  hero: {
-    gap: SPACING.lg,
-    borderRadius: RADIUS.sheet,
-    backgroundColor: colors.scoreboard,
-    overflow: 'hidden',
-  },
-  tall: {
-    flexGrow: 1,
-    minHeight: 236,
-    maxHeight: 340,
-    justifyContent: 'space-between',
-    padding: SPACING.xl,
-  },
-  compact: { flexDirection: 'row', alignItems: 'center', padding: SPACING.lg },
-  illustration: { position: 'absolute', top: SPACING.sm, right: 0 },
-  text: { flexShrink: 1 },
+  hero: { borderRadius: RADIUS.sheet, backgroundColor: colors.scoreboard, overflow: 'hidden' },
+  illustration: { height: 190 },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, padding: SPACING.gutter },
+  text: { flex: 1 },
 }));

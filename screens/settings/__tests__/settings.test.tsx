@@ -4,7 +4,13 @@ import { createSampleAccount, SAMPLE_MEMBERS } from '../../../dev/seed/sampleAcc
 import { U10_TEAM_ID, U16_TEAM_ID, WORKSPACE_ID } from '../../../dev/seed/seedIds';
 import { seedTeams } from '../../../dev/seed/seedTeams';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { answerDialog, enterText, openTab, pressButton, pressText } from '../../../dev/testing/userActions';
+import {
+  answerDialog,
+  enterText,
+  openTab,
+  pressButton,
+  pressText,
+} from '../../../dev/testing/userActions';
 import { AppError } from '../../../domain/errors/AppError';
 
 const [CLUB] = createSampleAccount('admin').memberships;
@@ -39,12 +45,27 @@ describe('Settings', () => {
 
     await pressText('Export my data');
 
-    expect(services.sharedFiles).toMatchObject([{ name: 'Rondobook data - 2027-01-11.json', mimeType: 'application/json' }]);
+    expect(services.sharedFiles).toMatchObject([
+      { name: 'Rondobook data - 2027-01-11.json', mimeType: 'application/json' },
+    ]);
+  });
+
+  it('names a workspace that the export lacks because it never synced here', async () => {
+    await renderApp();
+    await openTab('Settings');
+
+    await pressText('Export my data');
+
+    expect(await screen.findByText(/^Riverside FC hasn’t synced to this phone/)).toBeOnTheScreen();
   });
 
   it('switches to a workspace that was joined on another device', async () => {
     const app = await renderApp({ seed: seedTeams, isOnline: true });
-    const other = { ...CLUB, workspace: { ...CLUB.workspace, id: 'other', name: 'County squad' }, member: { ...CLUB.member, workspaceId: 'other' } };
+    const other = {
+      ...CLUB,
+      workspace: { ...CLUB.workspace, id: 'other', name: 'County squad' },
+      member: { ...CLUB.member, workspaceId: 'other' },
+    };
     app.services.serverFunctions.handlers.listMemberships = () => ({ memberships: [CLUB, other] });
     await app.navigate('Workspaces');
 
@@ -70,7 +91,9 @@ describe('deleting the account', () => {
   });
 
   it('asks for a sign-in when the session is old', async () => {
-    const app = await confirmDeletion(() => Promise.reject(new AppError('old', 'auth.errors.signInRequired')));
+    const app = await confirmDeletion(() =>
+      Promise.reject(new AppError('old', 'auth.errors.signInRequired')),
+    );
 
     expect(app.getRouteName()).toBe('Reauthenticate');
   });
@@ -126,7 +149,9 @@ describe('Members', () => {
   it('lists an invite after sending it', async () => {
     const { handlers } = await renderMembers();
     handlers.inviteMember = ({ email, role }) => {
-      handlers.listMemberInvites = () => ({ invites: [{ email, role, code: 'R4TB-9HNE', expiresAt: 0 }] });
+      handlers.listMemberInvites = () => ({
+        invites: [{ email, role, code: 'R4TB-9HNE', expiresAt: 0 }],
+      });
       return {};
     };
     await pressButton('Invite a coach or scorer');
@@ -161,7 +186,7 @@ describe('Members', () => {
     handlers.removeMember = () => ({});
     await pressText('Tom Okafor');
 
-    await pressButton('Remove from workspace');
+    await pressButton('Remove');
     await answerDialog('Remove');
 
     expect(app.getRouteName()).toBe('Members');
@@ -172,7 +197,9 @@ describe('Members', () => {
     await renderMembers('coach');
 
     expect(screen.getByText('K7QM-3XWD')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /New code|Rename|Invite a coach|Tom Okafor/ })).toBeNull();
+    expect(
+      screen.queryByRole('button', { name: /New code|Rename|Invite a coach|Tom Okafor/ }),
+    ).toBeNull();
   });
 
   it('lets a scorer leave', async () => {
