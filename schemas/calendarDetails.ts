@@ -7,7 +7,7 @@ import { eventFieldsSchema } from './schedule';
 export const CALENDAR_DETAILS_PROPERTY = 'x-rondobook-details';
 
 export const calendarDetailsSchema = z.object({
-  ...eventFieldsSchema.pick({ kind: true, title: true, notes: true, meetingTime: true }).shape,
-  competition: matchFieldsSchema.shape.competition,
+  ...eventFieldsSchema.pick({ title: true, notes: true, meetingTime: true }).shape,
+  match: matchFieldsSchema.pick({ opponent: true, homeAway: true, competition: true }).extend({ teamName: z.string() }).nullable(),
 });
 export type CalendarDetails = z.infer<typeof calendarDetailsSchema>;

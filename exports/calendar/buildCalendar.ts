@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit/object';
 import ICAL from 'ical.js';
 import type { TFunction } from 'i18next';
 
@@ -40,10 +41,9 @@ function buildEventProperties(
   entry: ScheduleEntry,
   { t, dateFormatter, now }: CalendarContext,
 ): Property[] {
-  const { event, match } = entry;
-  const { kind, title, notes, meetingTime, start, end } = event;
-  const competition = match?.competition ?? '';
-  const details: CalendarDetails = { kind, title, notes, meetingTime, competition };
+  const { event, match, team } = entry;
+  const { title, notes, meetingTime, start, end } = event;
+  const details: CalendarDetails = { title, notes, meetingTime, match: match && { ...pick(match, ['opponent', 'homeAway', 'competition']), teamName: team.name } };
   const meetingText =
     meetingTime !== null && t('schedule.meetAt', { time: dateFormatter.formatTime(meetingTime) });
   const times: Property[] = event.isAllDay
@@ -58,7 +58,7 @@ function buildEventProperties(
     ...times,
     buildTextProperty('summary', getSummary(t, entry)),
     buildTextProperty('location', event.location),
-    buildTextProperty('description', [competition, meetingText, notes].filter(Boolean).join('\n')),
+    buildTextProperty('description', [match?.competition, meetingText, notes].filter(Boolean).join('\n')),
     buildTextProperty('status', event.isCancelled ? 'CANCELLED' : 'CONFIRMED'),
     buildTextProperty(CALENDAR_DETAILS_PROPERTY, JSON.stringify(details)),
   ].filter(([, , , value]) => value !== '');

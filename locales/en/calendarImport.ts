@@ -37,6 +37,6 @@ export const calendarImport = {
     tooManyEvents: 'That calendar has more than {{maximum}} events. Export one team or season.',
     timeZone: 'That calendar uses the time zone “{{name}}” without saying what it is.',
     eventTime: 'The date or time of “{{name}}” is missing or can’t be read.',
-    recurrence: '“{{name}}” repeats too often to import.',
+    recurrence: '“{{name}}” repeats in a way that can’t be imported.',
   },
 } as const;

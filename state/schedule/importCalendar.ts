@@ -62,7 +62,7 @@ export function importRows(
     for (const row of rows) {
       if (row.status !== 'new' && row.status !== 'changed') continue;
       const { existing, eventFields, importUid, opponent, homeAway, kind } = row;
-      const { seriesUid, details, fixture } = row.occurrence;
+      const { seriesUid, fixture } = row.occurrence;
       if (existing) {
         const { id } = existing.event;
         transaction.update('events', id, { ...eventFields, importUid });
@@ -72,7 +72,7 @@ export function importRows(
       const seriesId = seriesUid !== null && kind === 'training' ? getSeriesId(seriesUid) : null;
       const { id } = transaction.create('events', { ...eventFields, importUid, seriesId });
       if (kind === 'match') {
-        const competition = resolveCompetition(details?.competition ?? fixture?.competition ?? '');
+        const competition = resolveCompetition(fixture?.competition ?? '');
         const matchFields = { teamId: team.id, opponent, homeAway, competition, season };
         transaction.create(
           'matches',

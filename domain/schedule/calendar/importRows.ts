@@ -9,13 +9,15 @@ export type ImportRow = ImportChoice & { readonly occurrence: FixtureOccurrence 
 export const MAX_NAME_LENGTH = 80;
 
 export function attachFixture(occurrence: CalendarOccurrence): FixtureOccurrence {
-  const isTraining = occurrence.details?.kind === 'training';
-  return {
-    ...occurrence,
-    isCancelled:
-      occurrence.isCancelled || (!occurrence.details && hasCancellationMark(occurrence.summary)),
-    fixture: isTraining ? null : readFixture(occurrence.summary),
-  };
+  const { summary, details } = occurrence;
+  if (!details) {
+    const isCancelled = occurrence.isCancelled || hasCancellationMark(summary);
+    return { ...occurrence, isCancelled, fixture: readFixture(summary) };
+  }
+  if (!details.match) return { ...occurrence, fixture: null };
+  const { teamName, opponent, homeAway, competition } = details.match;
+  const [homeSide, awaySide] = homeAway === 'home' ? [teamName, opponent] : [opponent, teamName];
+  return { ...occurrence, fixture: { homeSide, awaySide, competition } };
 }
 
 /** A match between two other teams is proposed as left out. */
@@ -29,6 +31,6 @@ export function proposeChoice(fixture: Fixture | null, ownSide: string | null): 
     isIncluded: isHome !== isAway,
     kind: 'match',
     opponent: shortenText(isAway ? fixture.homeSide : fixture.awaySide, MAX_NAME_LENGTH),
-    homeAway: isAway ? 'away' : 'home',
+    homeAway: fixture.ownVenue ?? (isAway ? 'away' : 'home'),
   };
 }

@@ -9,12 +9,20 @@ import { readOccurrences, type ReadContext } from './readOccurrences';
 // Accepts an all-day DTSTART that lacks VALUE=DATE, as many generators write it.
 ICAL.design.strict = false;
 
+/** Removes trailing spaces, except before a folded line, where they are part of the value. */
+function trimLineEnds(text: string): string {
+  return text
+    .split(/\r\n?|\n/)
+    .map((line, index, lines) => (/^[ \t]/.test(lines[index + 1] ?? '') ? line : line.trimEnd()))
+    .join('\n');
+}
+
 function parseComponents(text: string): ICAL.Component[] {
   if (!/^BEGIN:VCALENDAR/i.test(text)) {
     throw new AppError('text lacks BEGIN:VCALENDAR', 'calendarImport.errors.notCalendar');
   }
   try {
-    const data = ICAL.parse(text);
+    const data = ICAL.parse(trimLineEnds(text));
     const calendars: unknown[][] = typeof data[0] === 'string' ? [data] : data;
     return calendars.map((calendar) => new ICAL.Component(calendar));
   } catch (error) {

@@ -1,5 +1,6 @@
 import { groupBy, maxBy } from 'es-toolkit/array';
 
+import type { MatchVenue } from '../../../schemas/matches';
 import { compareText } from '../../text/compareText';
 import { normalizeText } from '../../text/normalizeText';
 
@@ -8,10 +9,13 @@ export type Fixture = {
   readonly homeSide: string;
   readonly awaySide: string;
   readonly competition: string;
+  /** From a mark such as "(A)", which overrides the order of the sides. */
+  readonly ownVenue?: MatchVenue;
 };
 
-const TRAINING_PATTERN = /^(.*\s)?(training|practice|entrenamiento|trening)\b/i;
-const CANCELLATION_PATTERN = /^\W*(cancell?ed|postponed)\W+|\W+(cancell?ed|postponed)\W*$/i;
+const TRAINING_PATTERN = /\b(training|practice|entrenamiento|trening)\b(?! (match|game))/i;
+const CANCELLATION_PATTERN =
+  /^[\s([*]*(cancell?ed|postponed)[\s)\]*:!–—-]+|[\s([*:–—-]+(cancell?ed|postponed)[\s)\]*!]*$/i;
 const LEADING_SYMBOL_PATTERN = /^[\s\u2190-\u2bff\ud800-\udfff\ufe0f]+/;
 const VENUE_PATTERN = /\s*[([](h|a|home|away)[)\]]/i;
 const RESULT_PATTERN = /\s*[([]\d{1,2}\s?[-–:]\s?\d{1,2}[)\]]$/;
@@ -44,11 +48,11 @@ function splitSides(text: string, separator: RegExpExecArray): [string, string, 
 
 function readSides(text: string): Fixture | null {
   const homeFirstSeparator = HOME_FIRST_PATTERN.exec(text);
+  if (TRAINING_PATTERN.test(text.slice(0, homeFirstSeparator?.index))) return null;
   if (homeFirstSeparator) {
     const [homeSide, awaySide, competition] = splitSides(text, homeFirstSeparator);
     return { homeSide, awaySide, competition };
   }
-  if (TRAINING_PATTERN.test(text)) return null;
   const awayFirstSeparator = AWAY_FIRST_PATTERN.exec(text);
   if (awayFirstSeparator) {
     const [awaySide, homeSide, competition] = splitSides(text, awayFirstSeparator);
@@ -74,10 +78,8 @@ export function readFixture(summary: string): Fixture | null {
   if (!fixture) return null;
 
   const competition = bracketedCompetition ?? fixture.competition;
-  if (venueMark?.startsWith('a') && fixture.homeSide === '') {
-    return { homeSide: fixture.awaySide, awaySide: '', competition };
-  }
-  return { ...fixture, competition };
+  if (!venueMark) return { ...fixture, competition };
+  return { ...fixture, competition, ownVenue: venueMark.startsWith('a') ? 'away' : 'home' };
 }
 
 function listNameWords(name: string): string[] {

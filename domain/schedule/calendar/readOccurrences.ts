@@ -1,4 +1,5 @@
 import { addYears } from 'date-fns/addYears';
+import { daysInWeek } from 'date-fns/constants';
 import { attempt } from 'es-toolkit/util';
 import ICAL from 'ical.js';
 
@@ -26,7 +27,6 @@ export type ReadContext = {
 
 type Instance = Pick<ICAL.Event, 'startDate' | 'endDate'> & { readonly item: ICAL.Event };
 
-const SUPPORTED_FREQUENCIES = ['DAILY', 'WEEKLY', 'MONTHLY', 'YEARLY'];
 /** Also counts the occurrences that are too old to import. */
 const MAX_ITERATION_COUNT = 5 * MAX_OCCURRENCE_COUNT;
 
@@ -78,7 +78,7 @@ function readOccurrence(
   return {
     ...readTimes(instance, context),
     uid: recurrenceId ? getOccurrenceUid(uid, getDate(recurrenceId)) : uid,
-    seriesUid: recurrenceId && item.isRecurring() ? uid : null,
+    seriesUid: null,
     summary,
     location: readText(item, 'location'),
     description: readText(item, 'description'),
@@ -87,9 +87,17 @@ function readOccurrence(
   };
 }
 
+/** ical.js searches without end for the next occurrence of a daily or weekly rule that has none. */
+function isSupportedRule({ freq, interval, parts }: ICAL.Recur): boolean {
+  if (freq === 'MONTHLY' || freq === 'YEARLY') return true;
+  const { BYDAY: weekdays, ...otherParts } = parts;
+  if (Object.keys(otherParts).length > 0 || weekdays?.some((day) => /\d/.test(day))) return false;
+  return freq === 'WEEKLY' || (freq === 'DAILY' && (!weekdays || interval % daysInWeek !== 0));
+}
+
 function createRecurrenceError(event: ICAL.Event): AppError {
   return new AppError(
-    `RRULE of UID ${event.uid} generates too many occurrences`,
+    `RRULE of UID ${event.uid} is unsupported or exceeds ${MAX_ITERATION_COUNT} occurrences`,
     'calendarImport.errors.recurrence',
     { name: readText(event, 'summary') },
   );
@@ -97,10 +105,10 @@ function createRecurrenceError(event: ICAL.Event): AppError {
 
 /** Returns the occurrences that start between a year before and a year after context.now. */
 function expandSeries(event: ICAL.Event, context: ReadContext): CalendarOccurrence[] {
-  const frequencies = Object.keys(event.getRecurrenceTypes());
-  if (frequencies.some((frequency) => !SUPPORTED_FREQUENCIES.includes(frequency))) {
-    throw createRecurrenceError(event);
-  }
+  const rules = event.component.getAllProperties('rrule').map((rule) => rule.getFirstValue() as ICAL.Recur);
+  if (!rules.every(isSupportedRule)) throw createRecurrenceError(event);
+  // Without an RRULE, ical.js yields the RDATEs but not DTSTART.
+  if (rules.length === 0) event.component.addPropertyWithValue('rdate', event.startDate);
   const rangeStart = addYears(context.now, -1).getTime();
   const rangeEnd = addYears(context.now, 1).getTime();
   const occurrences: CalendarOccurrence[] = [];
@@ -110,11 +118,16 @@ function expandSeries(event: ICAL.Event, context: ReadContext): CalendarOccurren
     const time = recurrenceId ? toTime(recurrenceId, context) : Infinity;
     if (time > rangeEnd) return occurrences;
     if (time < rangeStart) continue;
-    occurrences.push(
-      readOccurrence(event.getOccurrenceDetails(recurrenceId), recurrenceId, context),
-    );
+    const instance = event.getOccurrenceDetails(recurrenceId);
+    occurrences.push({ ...readOccurrence(instance, recurrenceId, context), seriesUid: event.uid });
   }
   throw createRecurrenceError(event);
+}
+
+/** ical.js would read 31 February as 3 March. */
+function assertExistingStart({ component, startDate }: ICAL.Event): void {
+  const [, , , text] = component.getFirstProperty('dtstart')?.toJSON() ?? [];
+  if (!text.startsWith(getDate(startDate))) throw new RangeError(`DTSTART ${text} does not exist`);
 }
 
 /** `exceptions` are the components that override single occurrences of `component`. */
@@ -127,6 +140,7 @@ export function readOccurrences(
     const event = new ICAL.Event(component, {
       exceptions: exceptions.map((exception) => new ICAL.Event(exception)),
     });
+    assertExistingStart(event);
     if (event.isRecurring()) return expandSeries(event, context);
     const { startDate, endDate, recurrenceId } = event;
     return [readOccurrence({ item: event, startDate, endDate }, recurrenceId, context)];

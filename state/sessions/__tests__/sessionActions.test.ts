@@ -1,0 +1,68 @@
+import { seedClub } from '../../../dev/seed/seedClub';
+import { SESSION_ID, U16_TEAM_ID } from '../../../dev/seed/seedIds';
+import { listTrainings } from '../../../dev/seed/seedTraining';
+import { createTestStore } from '../../../dev/testing/createTestStore';
+import { buildSessionList } from '../../../domain/sessions/sessionList';
+import { updateRecord } from '../../records/writeRecords';
+import { duplicateSession, linkSession } from '../sessionActions';
+import { selectEventSessions, selectSessions } from '../sessionSelectors';
+
+const createStore = (role?) => createTestStore({ role, seed: seedClub });
+const getSession = (store, id = SESSION_ID) => store.getState().records.sessions.get(id);
+const getFreeTraining = (store) => listTrainings(store, U16_TEAM_ID).at(-1);
+
+describe('duplicateSession', () => {
+  it('dates the copy of a past session today', async () => {
+    const store = await createStore();
+    expect(duplicateSession(store, getSession(store, 'pressing-triggers')).date).toBe('2027-01-11');
+  });
+
+  it('keeps the title within its limit', async () => {
+    const store = await createStore();
+    const session = updateRecord(store, 'sessions', SESSION_ID, { title: 'x'.repeat(80) });
+    expect(duplicateSession(store, session).title).toHaveLength(80);
+  });
+});
+
+describe('linkSession', () => {
+  it('links an own session that has no training', async () => {
+    const store = await createStore();
+    const session = updateRecord(store, 'sessions', SESSION_ID, { eventId: null });
+    const event = getFreeTraining(store);
+    linkSession(store, session, event);
+    expect(selectEventSessions(store.getState(), event.id)).toMatchObject([{ id: SESSION_ID }]);
+  });
+
+  it('copies a session that belongs to another training', async () => {
+    const store = await createStore();
+    const session = getSession(store);
+    const event = getFreeTraining(store);
+    linkSession(store, session, event);
+    expect(getSession(store)).toBe(session);
+    expect(selectEventSessions(store.getState(), event.id)).toMatchObject([
+      { title: session.title, blocks: session.blocks },
+    ]);
+  });
+});
+
+describe('the session list', () => {
+  const listTitles = (store, query = '') =>
+    buildSessionList(selectSessions(store.getState()), '2027-01-11', query).map(
+      (item) => item.title ?? item,
+    );
+
+  it('orders the sessions of a coach’s teams outwards from today', async () => {
+    expect(listTitles(await createStore('coach'))).toEqual([
+      'upcoming',
+      'Winning it high',
+      'Ready for Saturday',
+      'past',
+      'Pressing triggers',
+      'Keeping the ball',
+    ]);
+  });
+
+  it('searches block notes regardless of case and accents', async () => {
+    expect(listTitles(await createStore(), 'TÁGGERS')).toEqual(['upcoming', 'Finding space']);
+  });
+});
