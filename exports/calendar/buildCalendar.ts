@@ -43,7 +43,15 @@ function buildEventProperties(
 ): Property[] {
   const { event, match, team } = entry;
   const { title, notes, meetingTime, start, end } = event;
-  const details: CalendarDetails = { title, notes, meetingTime, match: match && { ...pick(match, ['opponent', 'homeAway', 'competition']), teamName: team.name } };
+  const details: CalendarDetails = {
+    title,
+    notes,
+    meetingTime,
+    match: match && {
+      ...pick(match, ['opponent', 'homeAway', 'competition']),
+      teamName: team.name,
+    },
+  };
   const meetingText =
     meetingTime !== null && t('schedule.meetAt', { time: dateFormatter.formatTime(meetingTime) });
   const times: Property[] = event.isAllDay
@@ -58,7 +66,10 @@ function buildEventProperties(
     ...times,
     buildTextProperty('summary', getSummary(t, entry)),
     buildTextProperty('location', event.location),
-    buildTextProperty('description', [match?.competition, meetingText, notes].filter(Boolean).join('\n')),
+    buildTextProperty(
+      'description',
+      [match?.competition, meetingText, notes].filter(Boolean).join('\n'),
+    ),
     buildTextProperty('status', event.isCancelled ? 'CANCELLED' : 'CONFIRMED'),
     buildTextProperty(CALENDAR_DETAILS_PROPERTY, JSON.stringify(details)),
   ].filter(([, , , value]) => value !== '');

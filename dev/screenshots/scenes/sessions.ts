@@ -5,7 +5,8 @@ import { SESSION_ID, TACTIC_IDS } from '../../seed/seedIds';
 import type { TestStore } from '../../testing/createTestStore';
 import type { Scene } from '../Scene';
 
-const LONG_TITLE = 'Winning the ball high up the pitch and scoring within eight seconds of the regain';
+const LONG_TITLE =
+  'Winning the ball high up the pitch and scoring within eight seconds of the regain';
 const BREAKS_SESSION_ID = 'match-preparation';
 
 const club = { seed: seedClub };

@@ -105,7 +105,9 @@ function createRecurrenceError(event: ICAL.Event): AppError {
 
 /** Returns the occurrences that start between a year before and a year after context.now. */
 function expandSeries(event: ICAL.Event, context: ReadContext): CalendarOccurrence[] {
-  const rules = event.component.getAllProperties('rrule').map((rule) => rule.getFirstValue() as ICAL.Recur);
+  const rules = event.component
+    .getAllProperties('rrule')
+    .map((rule) => rule.getFirstValue() as ICAL.Recur);
   if (!rules.every(isSupportedRule)) throw createRecurrenceError(event);
   // Without an RRULE, ical.js yields the RDATEs but not DTSTART.
   if (rules.length === 0) event.component.addPropertyWithValue('rdate', event.startDate);

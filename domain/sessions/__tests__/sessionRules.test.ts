@@ -1,4 +1,11 @@
-import { addMinute, formatCountdown, getRemainingSeconds, isRunExpired, startBlock, togglePause } from '../sessionRun';
+import {
+  addMinute,
+  formatCountdown,
+  getRemainingSeconds,
+  isRunExpired,
+  startBlock,
+  togglePause,
+} from '../sessionRun';
 import { computeBlockTimes } from '../sessionTimeline';
 
 const MINUTE_MS = 60_000;

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { BoardThumbnail } from '../../../components/board/BoardThumbnail';
+import { BoardPlayer } from '../../../components/board/BoardPlayer';
 import { BlockThumbnail } from '../../../components/sessions/BlockThumbnail';
 import { AppText } from '../../../components/ui/AppText';
 import { Notice } from '../../../components/ui/Notice';
@@ -40,7 +40,7 @@ export function RunningBlock({ block }: { readonly block: SessionBlock }): React
       )}
       {boardSize.width > 0 &&
         (tactic ? (
-          <BoardThumbnail tactic={tactic} {...boardSize} />
+          <BoardPlayer tactic={tactic} {...boardSize} />
         ) : (
           <BlockThumbnail tactic={undefined} icon="timer-outline" {...boardSize} />
         ))}

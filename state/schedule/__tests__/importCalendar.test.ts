@@ -13,13 +13,19 @@ import { selectScheduleEntries } from '../scheduleSelectors';
 import { shareCalendar } from '../shareCalendar';
 
 const createStore = () => createTestStore({ seed: seedTeams });
-const listEntries = (store, teamId = U16_TEAM_ID) => selectScheduleEntries(store.getState(), teamId);
+const listEntries = (store, teamId = U16_TEAM_ID) =>
+  selectScheduleEntries(store.getState(), teamId);
 const buildMatchLines = (start = '20270619T130000Z', uid = 'm1') => [
   `UID:${uid}`,
   'SUMMARY:Oak Park vs Riverside U16',
   `DTSTART:${start}`,
 ];
-const WEEKLY = ['UID:t1', 'SUMMARY:Training', 'DTSTART:20270202T180000Z', 'RRULE:FREQ=WEEKLY;COUNT=3'];
+const WEEKLY = [
+  'UID:t1',
+  'SUMMARY:Training',
+  'DTSTART:20270202T180000Z',
+  'RRULE:FREQ=WEEKLY;COUNT=3',
+];
 
 /** Returns the status of each row. */
 async function importText(store, text, teamId = U16_TEAM_ID) {
@@ -37,7 +43,8 @@ async function importText(store, text, teamId = U16_TEAM_ID) {
   return rows.map((row) => row.status);
 }
 
-const importEvents = (store, events, teamId?) => importText(store, buildCalendarText(events), teamId);
+const importEvents = (store, events, teamId?) =>
+  importText(store, buildCalendarText(events), teamId);
 
 function createEvent(store, values) {
   const defaults = getNewEventValues(store, { teamId: U16_TEAM_ID, date: '2027-06-19' });
@@ -83,7 +90,10 @@ describe('import', () => {
     await importEvents(store, [buildMatchLines()]);
     const { id } = listEntries(store)[0].event;
     updateRecord(store, 'matches', id, { lineup: ['u16-1'] });
-    updateRecord(store, 'events', id, { notes: 'Blue kit', meetingTime: Date.UTC(2027, 5, 19, 12) });
+    updateRecord(store, 'events', id, {
+      notes: 'Blue kit',
+      meetingTime: Date.UTC(2027, 5, 19, 12),
+    });
 
     await importEvents(store, [buildMatchLines('20270626T150000Z')]);
 

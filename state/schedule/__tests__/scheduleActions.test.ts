@@ -17,8 +17,10 @@ const SERIES = { date: '2027-03-09', repeatUntil: '2027-04-06' };
 const MATCH = { kind: 'match', opponent: 'Oak Park' };
 
 const createStore = () => createTestStore({ seed: seedTeams });
-const listEvents = (store) => selectScheduleEntries(store.getState(), null).map(({ event }) => event);
-const formatStarts = (store, pattern) => listEvents(store).map(({ start }) => format(start, pattern));
+const listEvents = (store) =>
+  selectScheduleEntries(store.getState(), null).map(({ event }) => event);
+const formatStarts = (store, pattern) =>
+  listEvents(store).map(({ start }) => format(start, pattern));
 const getEvent = (store, id) => store.getState().records.events.get(id);
 
 function addEvents(store, values = {}) {
@@ -55,7 +57,13 @@ describe('weekly training', () => {
     const store = await createStore();
     const ids = addEvents(store, SERIES);
     editEvent(store, ids[2], { date: '2027-03-24', startMinute: 19 * 60 }, 'following');
-    expect(formatStarts(store, 'EEE H')).toEqual(['Tue 18', 'Tue 18', 'Wed 19', 'Wed 19', 'Wed 19']);
+    expect(formatStarts(store, 'EEE H')).toEqual([
+      'Tue 18',
+      'Tue 18',
+      'Wed 19',
+      'Wed 19',
+      'Wed 19',
+    ]);
   });
 
   it('keeps the exceptions of the following occurrences', async () => {
@@ -82,7 +90,10 @@ describe('editing', () => {
     updateRecord(store, 'events', eventId, { location: 'Sports hall' });
     const values = { ...initialValues, notes: 'Bring bibs' };
     updateEvents(store, { eventId, initialValues, values, scope: 'single' });
-    expect(getEvent(store, eventId)).toMatchObject({ location: 'Sports hall', notes: 'Bring bibs' });
+    expect(getEvent(store, eventId)).toMatchObject({
+      location: 'Sports hall',
+      notes: 'Bring bibs',
+    });
   });
 
   it('moves a linked session with its training', async () => {

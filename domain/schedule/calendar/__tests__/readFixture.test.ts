@@ -29,7 +29,10 @@ describe('readFixture', () => {
     ['Riverside vs Oak Park (A)', 'away'],
     ['Oak Park vs Riverside (A)', 'away'],
   ])('takes the venue from the mark in "%s"', (summary, homeAway) => {
-    expect(proposeChoice(readFixture(summary), 'Riverside')).toMatchObject({ opponent: 'Oak Park', homeAway });
+    expect(proposeChoice(readFixture(summary), 'Riverside')).toMatchObject({
+      opponent: 'Oak Park',
+      homeAway,
+    });
   });
 
   it.each(['Training at Mill Lane', 'U16 - Practice', 'Training: 7 v 7', 'Awards night', ''])(
