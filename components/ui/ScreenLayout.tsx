@@ -39,11 +39,13 @@ export function ScreenLayout({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  // Without a footer, the content scrolls under the home indicator.
+  const scrollInset = isScrollable && !footer ? bottomInset : 0;
   const padding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: bottomInset,
+    paddingBottom: bottomInset - scrollInset,
   };
   return (
     <View style={[styles.screen, padding]}>
@@ -55,7 +57,10 @@ export function ScreenLayout({
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             style={styles.body}
-            contentContainerStyle={styles.scrollContent}
+            contentContainerStyle={[
+              styles.scrollContent,
+              { paddingBottom: SPACING.xl + scrollInset },
+            ]}
           >
             {children}
           </KeyboardAwareScrollView>

@@ -51,8 +51,8 @@ async function captureScene(
     ).send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.goto(`${origin}/?scene=${scene.name}`);
     await page.waitForSelector('body[data-scene=ready]');
-    // A phone draws no focus ring around an input.
-    await page.addStyleTag({ content: '*:focus { outline: none }' });
+    // A phone draws no focus ring around an input, and its window does not scroll.
+    await page.addStyleTag({ content: '*:focus { outline: none } #root { overflow: clip }' });
     await page.waitForTimeout(SETTLE_DELAY_MS);
     await scene.interact?.(page);
     if (scene.interact) await page.waitForTimeout(SETTLE_DELAY_MS);

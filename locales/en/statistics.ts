@@ -36,7 +36,7 @@ export const statistics = {
   career: 'Career',
   goalsTitle: 'Goals',
   goalChartCaption: 'Each match: scored above the line, conceded below',
-  shotChartCaption: 'Shots through the match · solid green on target',
+  shotChartCaption: 'Shots through the match · bold green on target',
   totalsTitle: 'Team totals',
   leadersTitle: 'Leaders',
   playingTimeTitle: 'Playing time',

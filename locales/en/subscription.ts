@@ -4,7 +4,7 @@ export const subscription = {
   headline: {
     offer: 'Room for every idea',
     tactics: 'Your free library is full',
-    teams: 'Coach more than one team',
+    teams: 'Coach more teams',
     active: 'You have full access',
   },
   description: {
@@ -17,9 +17,9 @@ export const subscription = {
   benefits: {
     tactics: 'Unlimited tactics and drills',
     teams: 'Unlimited teams, season after season',
-    data: 'What you made stays yours if you cancel',
+    data: 'Keep everything if you cancel',
   },
-  usage: { tactics: 'Tactics', teams: 'Teams', count: '{{used}} of {{limit}} free' },
+  usage: { tactics: 'Tactics', teams: 'Teams', count: '{{used}} of {{limit}} used' },
   periods: {
     day_one: 'Daily',
     day_other: 'Every {{count}} days',

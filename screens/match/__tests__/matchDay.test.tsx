@@ -30,7 +30,7 @@ describe('line-up', () => {
     await app.navigate('Lineup', { matchId: UNPICKED_MATCH_ID });
 
     await pressButton('Goalkeeper: Empty');
-    await pressButton(/^13 Oskar Zieliński/);
+    await pressButton('Oskar Zieliński');
 
     expect(getMatch(app, UNPICKED_MATCH_ID)).toMatchObject({
       lineup: ['u16-13'],
@@ -73,7 +73,7 @@ describe('match plan', () => {
   async function startTypingNotes() {
     const app = await renderClub();
     await app.navigate('MatchDetail', { matchId: MATCH_IDS.u16Next });
-    await pressButton(/^Add notes/);
+    await pressButton('Add notes');
     await enterText('Notes', 'Press their left back');
   }
 

@@ -52,6 +52,7 @@ export function ScoreCard({
         {renderName(team.name)}
         <AppText
           variant="numberLarge"
+          style={styles.score}
           color="onScoreboard"
         >{`${summary.goalsFor} – ${summary.goalsAgainst}`}</AppText>
         {renderName(match.opponent)}
@@ -91,6 +92,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   scoreRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   detailRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  side: { flex: 1 },
+  side: { flex: 1, minWidth: 0 },
+  score: { flexShrink: 0 },
   endAligned: { textAlign: 'right' },
 }));
