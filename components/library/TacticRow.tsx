@@ -8,12 +8,10 @@ import { SPACING } from '../../constants/theme';
 import { formatTacticName } from '../../domain/library/tacticNames';
 import { getEditTime } from '../../domain/records/versions';
 import { isStarterDrill } from '../../domain/starterDrills/starterDrillCatalog';
-import { useAppState } from '../../hooks/useAppStore';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { Tactic } from '../../schemas/collections';
 import type { TacticType } from '../../schemas/library';
-import { selectColleagueName } from '../../state/library/librarySelectors';
 import { BoardThumbnail } from '../board/BoardThumbnail';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
@@ -37,18 +35,18 @@ type TacticRowProps = {
   readonly action?: ReactNode;
 };
 
+/** Returns the updated date, or a starter drill's ages. */
 function useDefaultDetail(tactic: Tactic): string {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const now = useCurrentTime();
-  const colleagueName = useAppState((state) => selectColleagueName(state, tactic.ownerId));
   if (isStarterDrill(tactic)) return tactic.guide.ages;
 
   const editTime = getEditTime(tactic);
-  const date =
+  return (
     [t('common.today'), t('common.yesterday')][differenceInCalendarDays(now, editTime)] ??
-    formatDate(editTime, isSameYear(now, editTime) ? 'dayMonth' : 'dayMonthYear');
-  return colleagueName === null ? date : `${date} · ${colleagueName}`;
+    formatDate(editTime, isSameYear(now, editTime) ? 'dayMonth' : 'dayMonthYear')
+  );
 }
 
 /** Goes inside a RowGroup or a CardSegment. */
@@ -86,7 +84,7 @@ export function TacticRow({ tactic, detail, onPress, action }: TacticRowProps): 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -55,7 +55,7 @@ export function TacticSearchResults({
     <FlashList
       ref={listRef}
       data={items}
-      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+      keyExtractor={(item, index) => (typeof item === 'string' ? `heading/${index}` : item.id)}
       getItemType={(item) => typeof item}
       renderItem={({ item, index }) => {
         if (typeof item === 'string') return <ListHeading title={item} />;

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
@@ -7,6 +7,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { RADIUS } from '../../constants/theme';
 import { findDropIndex, getShiftDirection } from '../../domain/lists/reordering';
 import { CardSegment } from './Card';
 
@@ -46,6 +47,7 @@ export function ReorderableRow({
     const isDragged = currentDrag?.fromIndex === index;
     return {
       zIndex: isDragged ? 1 : 0,
+      borderRadius: isDragged ? RADIUS.thumbnail : 0,
       transform: [
         { translateY: isDragged ? currentDrag.offset : animatedShift.get() },
         { scale: isDragged ? 1.03 : 1 },
@@ -53,10 +55,12 @@ export function ReorderableRow({
     };
   });
   return (
-    <Animated.View style={style} onLayout={onLayout}>
+    <Animated.View style={[styles.row, style]} onLayout={onLayout}>
       <CardSegment isFirst={index === 0} isLast={index === heights.length - 1}>
         {children}
       </CardSegment>
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({ row: { overflow: 'hidden' } });

@@ -5,6 +5,7 @@ export type ColleagueLibrary = {
   readonly ownerId: string;
   /** Null when the owner is no longer a member. */
   readonly ownerName: string | null;
+  readonly tactics: readonly Tactic[];
   readonly tree: FolderTree;
 };
 

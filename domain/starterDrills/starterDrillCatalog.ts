@@ -38,6 +38,7 @@ export type DrillGuide = {
 /** A built-in drill in the shape of a tactic that no user owns. It is never stored or synced. */
 export type StarterDrill = Tactic & { readonly guide: DrillGuide };
 export type StarterDrillCatalog = ReadonlyMap<string, StarterDrill>;
+type NoteHeadings = Readonly<Record<'setup' | 'coachingPoints' | 'progression', string>>;
 
 export function isStarterDrillId(tacticId: string): boolean {
   return tacticId.startsWith(ID_PREFIX);
@@ -47,11 +48,11 @@ export function isStarterDrill(tactic: Tactic): tactic is StarterDrill {
   return isStarterDrillId(tactic.id);
 }
 
-function buildGuide(definition: DrillDefinition, theme: DrillTheme, t: TFunction): DrillGuide {
+function buildGuide(definition: DrillDefinition, theme: string, t: TFunction): DrillGuide {
   const { key, minAge, maxAge, minutes, script } = definition;
   const teams = [script.home, script.away, script.neutral];
   return {
-    theme: t(`starterDrills.themes.${theme}`),
+    theme,
     ages:
       maxAge === undefined
         ? t('starterDrills.agesFrom', { minAge })
@@ -64,18 +65,26 @@ function buildGuide(definition: DrillDefinition, theme: DrillTheme, t: TFunction
   };
 }
 
-function formatNotes({ setup, coachingPoints, progression }: DrillGuide, t: TFunction): string {
+function formatNotes(
+  { setup, coachingPoints, progression }: DrillGuide,
+  headings: NoteHeadings,
+): string {
   const pointLines = coachingPoints.map((point) => `• ${point}`);
   return [
-    [t('starterDrills.setup'), setup],
-    [t('starterDrills.coachingPoints'), ...pointLines],
-    [t('starterDrills.progression'), progression],
+    [headings.setup, setup],
+    [headings.coachingPoints, ...pointLines],
+    [headings.progression, progression],
   ]
     .map((lines) => lines.join('\n'))
     .join('\n\n');
 }
 
-function buildDrill(definition: DrillDefinition, theme: DrillTheme, t: TFunction): StarterDrill {
+function buildDrill(
+  definition: DrillDefinition,
+  theme: string,
+  headings: NoteHeadings,
+  t: TFunction,
+): StarterDrill {
   const { key, type, pitch, markings, script } = definition;
   const guide = buildGuide(definition, theme, t);
   const getBoardText = once(() => serializeBoard(composeBoard({ pitch, markings }, script)));
@@ -87,7 +96,7 @@ function buildDrill(definition: DrillDefinition, theme: DrillTheme, t: TFunction
     markings,
     guide,
     tags: [guide.ages, guide.theme],
-    notes: formatNotes(guide, t),
+    notes: formatNotes(guide, headings),
     homeColor: PITCH_COLORS.home,
     awayColor: PITCH_COLORS.away,
     // Composed on first read, because a search needs only the text.
@@ -106,8 +115,10 @@ function buildDrill(definition: DrillDefinition, theme: DrillTheme, t: TFunction
 }
 
 export function buildStarterDrillCatalog(t: TFunction): StarterDrillCatalog {
-  const drills = Object.entries(DEFINITIONS_BY_THEME).flatMap(([theme, definitions]) =>
-    definitions.map((definition) => buildDrill(definition, theme as DrillTheme, t)),
-  );
+  const headings = t('starterDrills.headings', { returnObjects: true });
+  const drills = Object.entries(DEFINITIONS_BY_THEME).flatMap(([themeKey, definitions]) => {
+    const theme = t(`starterDrills.themes.${themeKey as DrillTheme}`);
+    return definitions.map((definition) => buildDrill(definition, theme, headings, t));
+  });
   return new Map(drills.map((drill) => [drill.id, drill]));
 }

@@ -2,7 +2,7 @@ export const library = {
   untitledTactic: 'Untitled tactic',
   empty: {
     title: 'No tactics yet',
-    message: 'Draw your first drill, set piece or team shape.',
+    message: 'Draw your first drill or set piece.',
   },
   headings: { unfiled: 'Not in a folder', colleagues: 'From your club' },
   colleague: { formerMember: 'Former member', readOnly: 'Read only' },
@@ -68,16 +68,15 @@ export const library = {
   },
   trash: {
     title: 'Trash',
-    retention: 'Deleted tactics stay here for {{days}} days.',
+    retention: 'You can restore a deleted tactic for {{days}} days.',
     emptyTitle: 'The trash is empty',
     daysLeft_one: '{{count}} day left',
     daysLeft_other: '{{count}} days left',
-    restore: 'Restore',
-    restoreNamed: 'Restore {{name}}',
+    restore: 'Restore {{name}}',
     restored: 'Back in your library',
   },
   starter: {
     title: 'Starter drills',
-    summary: 'Animated drills, set pieces and team shapes',
+    summary: 'Animated and ready to coach',
   },
 } as const;

@@ -1,7 +1,5 @@
 export const starterDrills = {
-  setup: 'Set-up',
-  coachingPoints: 'Coaching points',
-  progression: 'Progression',
+  headings: { setup: 'Set-up', coachingPoints: 'Coaching points', progression: 'Progression' },
   ageRange: 'U{{minAge}}–U{{maxAge}}',
   agesFrom: 'U{{minAge}} and up',
   playerCount: '{{count}} players',

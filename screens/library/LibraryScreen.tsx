@@ -21,7 +21,7 @@ export function LibraryScreen(): ReactElement {
   const store = useAppStore();
   const runAction = useRunAction();
   const filterState = useTacticFilter();
-  const { expandedIds, toggleExpanded, revealFolder } = useExpandedIds();
+  const { expandedIds, scrollTarget, toggleExpanded, revealRecord } = useExpandedIds();
   const [sheet, setSheet] = useState<LibrarySheet | null>(null);
   const [renamedFolderId, setRenamedFolderId] = useState<string | null>(null);
   const commands = useMemo<LibraryCommands>(
@@ -35,9 +35,9 @@ export function LibraryScreen(): ReactElement {
         }),
       setRenamedFolderId,
       toggleExpanded,
-      revealFolder,
+      revealRecord,
     }),
-    [store, runAction, toggleExpanded, revealFolder],
+    [store, runAction, toggleExpanded, revealRecord],
   );
 
   return (
@@ -47,7 +47,11 @@ export function LibraryScreen(): ReactElement {
         {filterState.isActive ? (
           <LibrarySearchResults filterState={filterState} />
         ) : (
-          <LibraryTree expandedIds={expandedIds} renamedFolderId={renamedFolderId} />
+          <LibraryTree
+            scrollTarget={scrollTarget}
+            expandedIds={expandedIds}
+            renamedFolderId={renamedFolderId}
+          />
         )}
       </ScreenLayout>
       {sheet && (

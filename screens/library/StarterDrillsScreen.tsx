@@ -9,15 +9,17 @@ import { useTacticFilter } from '../../components/library/useTacticFilter';
 import { BackHeader } from '../../components/ui/ScreenHeader';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { useAppState } from '../../hooks/useAppStore';
+import { TACTIC_TYPES } from '../../schemas/library';
 import { selectStarterDrillSections } from '../../state/library/searchTactics';
 
 export function StarterDrillsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sections = useAppState(selectStarterDrillSections);
-  const filterState = useTacticFilter([
-    ...new Set(sections.flatMap(({ tactics }) => tactics.map(({ type }) => type))),
-  ]);
+  const drills = sections.flatMap(({ tactics }) => tactics);
+  const filterState = useTacticFilter(
+    TACTIC_TYPES.filter((type) => drills.some((drill) => drill.type === type)),
+  );
   return (
     <ScreenLayout header={<BackHeader title={t('library.starter.title')} />} isScrollable={false}>
       <TacticFilterBar state={filterState} />

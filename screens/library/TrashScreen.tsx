@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 
 import { TacticRow } from '../../components/library/TacticRow';
 import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
 import { CardSegment } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
 import { BackHeader, PageTitle } from '../../components/ui/ScreenHeader';
 import { LIST_CONTENT_STYLE, ScreenLayout } from '../../components/ui/ScreenLayout';
 import { showToast } from '../../components/ui/ToastOutlet';
@@ -34,13 +34,14 @@ function TrashRow({ tactic, remainingDayCount }: TrashItem): ReactElement {
       tactic={tactic}
       detail={t('library.trash.daysLeft', { count: remainingDayCount })}
       action={
-        <Button
-          variant="text"
-          isCompact
-          label={t('library.trash.restore')}
-          accessibilityLabel={t('library.trash.restoreNamed', {
+        <IconButton
+          variant="outlined"
+          icon="arrow-undo-outline"
+          color="accentText"
+          label={t('library.trash.restore', {
             name: formatTacticName(tactic, t),
           })}
+          style={styles.restoreButton}
           onPress={restoreFromTrash}
         />
       }
@@ -86,5 +87,6 @@ export function TrashScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  restoreButton: { marginHorizontal: SPACING.sm },
   retention: { marginTop: SPACING.xs, marginBottom: SPACING.lg },
 });

@@ -18,7 +18,7 @@ export const selectOwnTactics = createSelector(
   (tactics, userId): readonly Tactic[] => tactics.filter(({ ownerId }) => ownerId === userId),
 );
 
-export const selectColleagueTactics = createSelector(
+const selectColleagueTactics = createSelector(
   [selectRecentTactics, selectUserId],
   (tactics, userId): readonly Tactic[] => tactics.filter(({ ownerId }) => ownerId !== userId),
 );
@@ -47,6 +47,7 @@ export const selectColleagueLibraries = createSelector(
       .map(([ownerId, ownerTactics]) => ({
         ownerId,
         ownerName: colleagues?.find(({ userId }) => userId === ownerId)?.displayName ?? null,
+        tactics: ownerTactics,
         tree: buildFolderTree(foldersByOwnerId[ownerId] ?? [], ownerTactics),
       }))
       .sort((left, right) => compareText(left.ownerName ?? '', right.ownerName ?? '')),

@@ -11,7 +11,7 @@ import {
 import type { Tactic } from '../../schemas/collections';
 import type { TacticType } from '../../schemas/library';
 import { createSelector } from '../createSelector';
-import { selectColleagueTactics, selectOwnTactics } from './librarySelectors';
+import { selectColleagueLibraries, selectOwnTactics } from './librarySelectors';
 
 export type TacticSection = { readonly title: string; readonly tactics: readonly Tactic[] };
 
@@ -31,13 +31,16 @@ const getSearchEntries = weakMapMemoize((t: TFunction, tactics: readonly Tactic[
 export const selectTacticSections = createSelector(
   [
     selectOwnTactics,
-    selectColleagueTactics,
+    selectColleagueLibraries,
     (state) => state.getStarterDrills(),
     (_state, t: TFunction) => t,
   ],
-  (ownTactics, colleagueTactics, starterDrills, t): readonly TacticSection[] => [
+  (ownTactics, colleagueLibraries, starterDrills, t): readonly TacticSection[] => [
     { title: t('library.search.ownSection'), tactics: ownTactics },
-    { title: t('library.headings.colleagues'), tactics: colleagueTactics },
+    ...colleagueLibraries.map(({ ownerName, tactics }) => ({
+      title: ownerName ?? t('library.colleague.formerMember'),
+      tactics,
+    })),
     { title: t('library.starter.title'), tactics: [...starterDrills.values()] },
   ],
 );

@@ -48,7 +48,7 @@ export function DisclosureRow({
       >
         <Icon
           name={isExpanded ? 'chevron-down' : 'chevron-forward'}
-          size={17}
+          size={16}
           color="textSecondary"
         />
         <Icon
@@ -70,13 +70,13 @@ export function DisclosureRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
   content: {
     flex: 1,
     minHeight: FOLDER_ROW_HEIGHT - 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: 7,
     paddingVertical: 6,
   },
   contentWithoutActions: { paddingRight: SPACING.lg },

@@ -29,10 +29,10 @@ export function DrillGuideCards({ guide }: { readonly guide: DrillGuide }): Reac
         <Badge label={t('starterDrills.playerCount', { count: guide.playerCount })} />
         <Badge label={t('common.minutes', { count: guide.minutes })} />
       </View>
-      <GuideCard title={t('starterDrills.setup')}>
+      <GuideCard title={t('starterDrills.headings.setup')}>
         <AppText>{guide.setup}</AppText>
       </GuideCard>
-      <GuideCard title={t('starterDrills.coachingPoints')}>
+      <GuideCard title={t('starterDrills.headings.coachingPoints')}>
         {guide.coachingPoints.map((point) => (
           <View key={point} style={styles.point}>
             <Icon name="checkmark-circle" size={19} color="chartStrong" />
@@ -40,7 +40,7 @@ export function DrillGuideCards({ guide }: { readonly guide: DrillGuide }): Reac
           </View>
         ))}
       </GuideCard>
-      <GuideCard title={t('starterDrills.progression')}>
+      <GuideCard title={t('starterDrills.headings.progression')}>
         <AppText>{guide.progression}</AppText>
       </GuideCard>
     </>

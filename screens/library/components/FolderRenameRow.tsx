@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
@@ -22,12 +22,20 @@ export function FolderRenameRow({ folder }: { readonly folder: Folder }): ReactE
   const store = useAppStore();
   const runAction = useRunAction();
   const { setRenamedFolderId } = useLibraryCommands();
-  const [name, setName] = useState(folder.name);
+  const [typedName, setTypedName] = useState<string | null>(null);
 
   function saveName(): void {
-    setRenamedFolderId(null);
-    if (name.trim() !== '') void runAction(() => renameFolder(store, folder.id, name));
+    if (typedName?.trim()) void runAction(() => renameFolder(store, folder.id, typedName));
   }
+
+  function finishRenaming(): void {
+    saveName();
+    setRenamedFolderId(null);
+  }
+
+  // Collapsing an ancestor or choosing a filter unmounts the field without a blur event.
+  const saveOnUnmount = useEffectEvent(saveName);
+  useEffect(() => () => saveOnUnmount(), []);
 
   return (
     <View style={styles.row}>
@@ -41,16 +49,16 @@ export function FolderRenameRow({ folder }: { readonly folder: Folder }): ReactE
         cursorColor={colors.accentText}
         maxLength={MAX_FOLDER_NAME_LENGTH}
         returnKeyType="done"
-        value={name}
-        onChangeText={setName}
-        onBlur={saveName}
+        value={typedName ?? folder.name}
+        onChangeText={setTypedName}
+        onBlur={finishRenaming}
         style={styles.input}
       />
       <IconButton
         icon="checkmark"
         color="accentText"
         label={t('common.actions.save')}
-        onPress={saveName}
+        onPress={finishRenaming}
       />
     </View>
   );

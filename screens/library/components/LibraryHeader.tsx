@@ -1,3 +1,4 @@
+import truncate from 'es-toolkit/compat/truncate';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,14 +9,18 @@ import { useSyncLabel } from '../../../hooks/useSyncLabel';
 import { selectMembership } from '../../../state/account/accountSelectors';
 import { useLibraryCommands } from '../hooks/useLibraryCommands';
 
+/** A longer name would push the sync state out of the one-line label. */
+const MAX_WORKSPACE_NAME_LENGTH = 16;
+
 export function LibraryHeader(): ReactElement {
   const { t } = useTranslation();
   const { openSheet, startNewTactic } = useLibraryCommands();
   const workspaceName = useAppState((state) => selectMembership(state)?.workspace.name ?? '');
   const syncLabel = useSyncLabel();
+  const shortName = truncate(workspaceName, { length: MAX_WORKSPACE_NAME_LENGTH, omission: '…' });
   return (
     <TabHeader
-      label={`${workspaceName} · ${syncLabel}`}
+      label={`${shortName} · ${syncLabel}`}
       title={t('common.tabs.Library')}
       actions={
         <>

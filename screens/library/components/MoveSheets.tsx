@@ -13,7 +13,7 @@ import { moveTactic } from '../../../state/library/tacticActions';
 import { useLibraryCommands } from '../hooks/useLibraryCommands';
 import { FolderPickerSheet } from './FolderPickerSheet';
 
-/** Returns the handler that runs `moveAction` for one record and shows the destination. */
+/** Returns the handler that runs `moveAction` for one record and names the destination. */
 function useMoveHandler(
   moveAction: typeof moveTactic,
   recordId: string,
@@ -21,11 +21,9 @@ function useMoveHandler(
   const { t } = useTranslation();
   const store = useAppStore();
   const runAction = useRunAction();
-  const { revealFolder } = useLibraryCommands();
   return (destination) =>
     runAction(() => {
       moveAction(store, recordId, destination?.id ?? null);
-      revealFolder(destination?.id ?? null);
       showToast({
         message: destination
           ? t('library.folder.movedTo', { name: destination.name })

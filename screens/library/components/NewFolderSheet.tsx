@@ -18,7 +18,7 @@ export function NewFolderSheet({ parentId }: { readonly parentId: string | null 
   const { t } = useTranslation();
   const store = useAppStore();
   const runAction = useRunAction();
-  const { closeSheet, revealFolder } = useLibraryCommands();
+  const { closeSheet, revealRecord } = useLibraryCommands();
   const parent = useAppState((state) => state.records.folders.get(parentId ?? ''));
   const { control, handleSubmit, getValues, formState } = useValidatedForm(formSchema, {
     name: '',
@@ -26,7 +26,8 @@ export function NewFolderSheet({ parentId }: { readonly parentId: string | null 
   const requestClose = useGuardedClose(() => getValues('name'));
   const submitForm = handleSubmit(({ name }) =>
     runAction(() => {
-      revealFolder(createFolder(store, name, parentId).id);
+      const { id } = createFolder(store, name, parentId);
+      revealRecord(id, id);
       closeSheet();
     }),
   );

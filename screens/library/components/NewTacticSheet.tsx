@@ -36,7 +36,7 @@ export function NewTacticSheet({
   const navigation = useNavigation();
   const store = useAppStore();
   const runAction = useRunAction();
-  const { closeSheet, revealFolder } = useLibraryCommands();
+  const { closeSheet, revealRecord } = useLibraryCommands();
   const tree = useAppState(selectOwnTree);
   const [type, setType] = useState(initialType);
   const [folderId, setFolderId] = useState(initialFolderId);
@@ -52,7 +52,7 @@ export function NewTacticSheet({
     closeSheet();
     return runAction(() => {
       const tactic = createTactic(store, { name: name || defaultName, type, folderId });
-      revealFolder(folderId);
+      revealRecord(tactic.id, folderId);
       navigation.navigate('TacticEditor', { tacticId: tactic.id });
     });
   });

@@ -8,11 +8,14 @@ import { selectOwnTactics, selectOwnTree } from '../../../state/library/libraryS
 /** The library opens with the folders of this many recently edited tactics expanded. */
 const RECENT_TACTIC_COUNT = 3;
 
+export type ScrollTarget = { readonly recordId: string };
+
 type Expansion = {
   readonly expandedIds: ReadonlySet<string>;
+  /** A new object for each call of revealRecord. */
+  readonly scrollTarget: ScrollTarget | null;
   readonly toggleExpanded: (id: string) => void;
-  /** Expands the folder and its ancestors. */
-  readonly revealFolder: (folderId: string | null) => void;
+  readonly revealRecord: (recordId: string, folderId: string | null) => void;
 };
 
 function selectFolderPath(state: AppState, folderId: string | null): readonly string[] {
@@ -26,16 +29,18 @@ export function useExpandedIds(): Expansion {
     const recentTactics = selectOwnTactics(state).slice(0, RECENT_TACTIC_COUNT);
     return new Set(recentTactics.flatMap(({ folderId }) => selectFolderPath(state, folderId)));
   });
+  const [scrollTarget, setScrollTarget] = useState<ScrollTarget | null>(null);
   const toggleExpanded = useCallback(
     (id: string) => setExpandedIds((ids) => new Set(xor([...ids], [id]))),
     [],
   );
-  const revealFolder = useCallback(
-    (folderId: string | null) => {
+  const revealRecord = useCallback(
+    (recordId: string, folderId: string | null) => {
       const path = selectFolderPath(store.getState(), folderId);
       setExpandedIds((ids) => new Set([...ids, ...path]));
+      setScrollTarget({ recordId });
     },
     [store],
   );
-  return { expandedIds, toggleExpanded, revealFolder };
+  return { expandedIds, scrollTarget, toggleExpanded, revealRecord };
 }

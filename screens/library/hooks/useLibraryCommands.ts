@@ -13,7 +13,8 @@ export type LibraryCommands = {
   readonly startNewTactic: (folderId: string | null) => void;
   readonly setRenamedFolderId: (folderId: string | null) => void;
   readonly toggleExpanded: (id: string) => void;
-  readonly revealFolder: (folderId: string | null) => void;
+  /** Expands folderId and its ancestors, and scrolls to the row of recordId. */
+  readonly revealRecord: (recordId: string, folderId: string | null) => void;
 };
 
 export const LibraryCommandsContext = createContext<LibraryCommands | null>(null);
