@@ -5,7 +5,7 @@ export class PitchTracker {
   readonly onPitchIds: Set<string>;
   /** The players who came on and had not started. */
   readonly substituteIds = new Set<string>();
-  /** The players who went off without a replacement and have not returned. */
+  /** The players who went off and whose position is still vacant. */
   readonly withdrawnIds = new Set<string>();
   readonly sentOffIds = new Set<string>();
   /** Clock time since kick-off, over all periods. */
@@ -44,6 +44,7 @@ export class PitchTracker {
       if (hasLeft) this.withdrawnIds.add(outgoingId);
       return;
     }
+    if (!hasLeft && !this.onPitchIds.has(incomingId)) this.fillVacancy(incomingId);
     this.onPitchIds.add(incomingId);
     this.withdrawnIds.delete(incomingId);
     if (!this.starterIds.includes(incomingId)) this.substituteIds.add(incomingId);
@@ -62,5 +63,11 @@ export class PitchTracker {
     this.sentOffIds.add(playerId);
     this.onPitchIds.delete(playerId);
     return true;
+  }
+
+  /** A substitution may be recorded in two steps, in which another player fills the vacancy. */
+  private fillVacancy(incomingId: string): void {
+    const [withdrawnId] = this.withdrawnIds;
+    if (withdrawnId && !this.withdrawnIds.has(incomingId)) this.withdrawnIds.delete(withdrawnId);
   }
 }

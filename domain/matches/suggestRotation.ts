@@ -12,6 +12,11 @@ export type RotationSuggestion = {
   readonly incomingIds: readonly string[];
 };
 
+/** Leaves out a player who went off without a replacement: a sin bin or an injury. */
+export function listRotatingSubstitutes({ benchIds, statistics }: LiveMatch): string[] {
+  return benchIds.filter((id) => !statistics.pitch.withdrawnIds.has(id));
+}
+
 /**
  * Suggests fielding the players with the fewest minutes, one interval after the latest
  * substitution, or the first multiple of it at which a substitute has played less than a player on
@@ -27,7 +32,7 @@ export function suggestRotation(
   const { statisticsByPlayerId, pitch, durationSeconds, lastSubstitutionSeconds } =
     liveMatch.statistics;
   const getSeconds = (id: string): number => statisticsByPlayerId[id]?.secondsPlayed ?? 0;
-  const benchIds = difference(liveMatch.benchIds, [...unavailableIds, ...pitch.withdrawnIds]);
+  const benchIds = difference(listRotatingSubstitutes(liveMatch), unavailableIds);
   const onPitchIds = liveMatch.onPitchIds
     .filter((id) => !isGoalkeeperFixed || id !== pitch.goalkeeperId)
     .sort((left, right) => getSeconds(right) - getSeconds(left));

@@ -4,6 +4,7 @@ export const scorebook = {
   title: 'Scorebook',
   bench: 'Bench',
   goalkeeperShort: 'GK',
+  hasEnded: 'This match has ended, and takes no more events.',
   reopenToCorrect: 'This match has ended. Reopen it to make corrections.',
   periods: {
     number_ordinal_one: '{{count}}st',

@@ -13,21 +13,15 @@ import { enterResult } from '../../../state/scorebook/enterResult';
 import { recordEvent } from '../../../state/scorebook/eventActions';
 import { writeScorebookSetting } from '../../../state/scorebook/scorebookSettings';
 import { UNTIMED } from '../../../state/scorebook/writeStats';
-import { seedFixtures } from '../../seed/seedFixtures';
 import { MATCH_IDS, U10_TEAM_ID, U16_TEAM_ID } from '../../seed/seedIds';
 import { seedLiveMatch } from '../../seed/seedLiveMatch';
-import { seedTeams } from '../../seed/seedTeams';
 import type { TestStore } from '../../testing/createTestStore';
+import { seedSchedule } from '../../testing/ScoredMatch';
 import type { Scene } from '../Scene';
 
 const matchId = MATCH_IDS.u16Next;
 const LONG_NAME =
   'Wolverhampton Wanderers Community Foundation Development Centre Under Sixteens B';
-
-function seedSchedule(store: TestStore): void {
-  seedTeams(store);
-  seedFixtures(store);
-}
 
 function seedLargeSquad(store: TestStore): void {
   seedSchedule(store);
@@ -190,7 +184,7 @@ export const scorebookScenes: readonly Scene[] = [
   createScene('sheet-clock', { ...live, interact: pressButtons(/58:08/) }),
   createScene('sheet-bench-7', {
     ...rolling,
-    interact: pressButtons(/^Bench/, /Isla Fraser/, /Ruby Walsh/),
+    interact: pressButtons(/^Bench/, /Noah Adeyemi/, /Ruby Walsh/),
   }),
   createScene('sheet-bench-23', {
     ...live,

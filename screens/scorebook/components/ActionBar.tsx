@@ -91,7 +91,7 @@ export function ActionBar(props: ActionBarProps): ReactElement {
       <View style={isLandscape ? styles.filled : styles.content}>
         {isFinal ? (
           <AppText variant="secondary" style={styles.note}>
-            {t('scorebook.errors.matchIsFinal')}
+            {t('scorebook.hasEnded')}
           </AppText>
         ) : (
           <LastEventRow match={props.match} />

@@ -8,6 +8,7 @@ import { DuplicateNotice } from '../../../components/scorebook/DuplicateNotice';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../../constants/theme';
 import { readClock } from '../../../domain/matches/matchClock';
 import type { MatchTime } from '../../../domain/matches/matchTime';
+import { listRotatingSubstitutes } from '../../../domain/matches/suggestRotation';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { createStylesHook } from '../../../hooks/useTheme';
 import type { Match } from '../../../schemas/collections';
@@ -53,7 +54,7 @@ export function LiveScorebook({ match }: { readonly match: Match }): ReactElemen
   const { finishMatch } = useMatchFlow(match);
   const { record } = useEventRecorder(match.id);
   const isLive = useLiveMatch(match, ({ status }) => status === 'live');
-  const benchIds = useLiveMatch(match, (liveMatch) => liveMatch.benchIds);
+  const benchIds = useLiveMatch(match, listRotatingSubstitutes);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
 

@@ -18,7 +18,8 @@ type CellProps = {
   readonly column: GridColumn;
   readonly count: number;
   readonly isLatest: boolean;
-  readonly isDisabled: boolean;
+  readonly isSentOff: boolean;
+  readonly isFinal: boolean;
   readonly onPress: (playerId: string, column: GridColumn) => void;
 };
 
@@ -28,19 +29,23 @@ const Cell = memo(function Cell({
   column,
   count,
   isLatest,
-  isDisabled,
+  isSentOff,
+  isFinal,
   onPress,
 }: CellProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const isSubstitution = column === 'substitution';
   const hasCount = count > 0 && !isSubstitution;
-  const isHighlighted = hasCount && isLatest && !isDisabled;
+  const isHighlighted = hasCount && isLatest && !isSentOff && !isFinal;
+  // A final match stays legible, so its cells are plain views instead of disabled buttons.
+  const Container = isFinal ? View : Touchable;
   return (
-    <Touchable
+    <Container
+      accessible
       accessibilityLabel={`${t(`scorebook.events.${column}`)}, ${playerName}`}
       aria-valuetext={hasCount ? String(count) : undefined}
-      disabled={isDisabled}
+      disabled={isSentOff}
       onPress={() => onPress(playerId, column)}
       style={styles.target}
     >
@@ -49,10 +54,10 @@ const Cell = memo(function Cell({
           styles.cell,
           hasCount && styles.countedCell,
           isHighlighted && styles.latestCell,
-          isDisabled && styles.disabledCell,
+          isSentOff && styles.disabledCell,
         ]}
       >
-        {isSubstitution && <Icon name="swap-vertical" size={18} color="outline" />}
+        {isSubstitution && !isFinal && <Icon name="swap-vertical" size={18} color="outline" />}
         {hasCount && (
           <AppText
             variant="numberSmall"
@@ -63,7 +68,7 @@ const Cell = memo(function Cell({
           </AppText>
         )}
       </View>
-    </Touchable>
+    </Container>
   );
 });
 
@@ -80,9 +85,10 @@ export function PlayerCells({ match, playerId, height, onPress }: PlayerCellsPro
     ...tapCountsByPlayerId.get(playerId),
     redCard: statistics.statisticsByPlayerId[playerId]?.redCardCount ?? 0,
   }));
-  const { latestType, isDisabled } = useLiveMatch(match, (liveMatch) => ({
+  const { latestType, isSentOff, isFinal } = useLiveMatch(match, (liveMatch) => ({
     latestType: liveMatch.undoableStats.find((stat) => stat.playerId === playerId)?.type,
-    isDisabled: liveMatch.status === 'final' || liveMatch.sentOffIds.includes(playerId),
+    isSentOff: liveMatch.sentOffIds.includes(playerId),
+    isFinal: liveMatch.status === 'final',
   }));
   return (
     <View style={[styles.row, { height }]}>
@@ -94,7 +100,8 @@ export function PlayerCells({ match, playerId, height, onPress }: PlayerCellsPro
           column={column}
           count={counts[column] ?? 0}
           isLatest={column === latestType}
-          isDisabled={isDisabled}
+          isSentOff={isSentOff}
+          isFinal={isFinal}
           onPress={onPress}
         />
       ))}
