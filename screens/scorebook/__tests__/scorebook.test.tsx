@@ -117,7 +117,8 @@ describe('the tap grid', () => {
 describe('rendering', () => {
   /** Returns the labels and texts of the host elements that received new props during `change`. */
   async function listRenderedElements(change) {
-    const listHostElements = () => screen.root.findAll(({ type }) => typeof type === 'string');
+    const listHostElements = () =>
+      screen.getByTestId('scorebook').findAll(({ type }) => typeof type === 'string');
     const previousProps = new Set(listHostElements().map(({ props }) => props));
     await change();
     return listHostElements()

@@ -91,7 +91,11 @@ export function KickOffView({ match }: { readonly match: Match }): ReactElement 
           />
         </ScrollView>
         <View style={[styles.column, styles.footer]}>
-          <Button icon="play" label={t('scorebook.kickOff.action')} onPress={kickOff} />
+          <Button
+            icon="play"
+            label={t('scorebook.kickOff.action')}
+            onPress={() => void kickOff()}
+          />
         </View>
       </View>
       {isRotationOpen && (

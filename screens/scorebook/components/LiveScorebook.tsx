@@ -75,7 +75,7 @@ export function LiveScorebook({ match }: { readonly match: Match }): ReactElemen
 
   const sidePadding = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
-    <View style={styles.screen}>
+    <View testID="scorebook" style={styles.screen}>
       {isLive && <KeepAwake />}
       <ScoreboardHeader match={match} onOpenMenu={() => setSheet({ name: 'menu' })}>
         <ClockControls match={match} onCorrectClock={openClockSheet} />

@@ -23,10 +23,10 @@ const MAX_STOPPAGE_SECONDS = 15 * 60;
 
 type MatchFlow = {
   readonly canManage: boolean;
-  startPeriod(): Promise<unknown>;
-  finishPeriod(): Promise<unknown>;
-  finishMatch(): Promise<void>;
-  reopen(): Promise<unknown>;
+  startPeriod(): void;
+  finishPeriod(): void;
+  finishMatch(): void;
+  reopen(): void;
   /** Replaces this screen with the report, or returns to the report beneath it. */
   openReport(): void;
 };
@@ -82,8 +82,8 @@ export function useMatchFlow(match: Match): MatchFlow {
   return {
     canManage,
     startPeriod: () => runAction(() => startNextPeriod(store, match.id)),
-    finishPeriod,
-    finishMatch,
+    finishPeriod: () => void finishPeriod(),
+    finishMatch: () => void finishMatch(),
     reopen: () => runAction(() => reopenMatch(store, match.id)),
     openReport,
   };
