@@ -80,7 +80,7 @@ export function BoardStage({
     const { x, y, scale } = zoom.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
-  const controlsStyle = useAnimatedStyle(() => ({ opacity: drag.get() ? 0 : 1 }));
+
   const getAccessibilityProps = useObjectAccessibility(layout);
 
   return (
@@ -120,7 +120,7 @@ export function BoardStage({
           </Animated.View>
         </View>
       </GestureDetector>
-      <Animated.View style={[styles.controls, controlsStyle]}>
+      <View style={styles.controls}>
         {settledZoom.scale > 1 && (
           <IconButton
             icon="contract"
@@ -140,12 +140,13 @@ export function BoardStage({
                 SELECTION_MENU_HEIGHT,
               )}
               layout={layout}
+              drag={drag}
               openSheet={openSheet}
             />
           ) : (
             <StageHint openSheet={openSheet} />
           ))}
-      </Animated.View>
+      </View>
     </>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Icon } from '../../../components/ui/Icon';
 import { Touchable } from '../../../components/ui/Touchable';
 import { RADIUS, SPACING } from '../../../constants/theme';
+import type { Drag } from '../../../domain/board/gestures/drags';
 import type { PitchLayout } from '../../../domain/board/pitchLayout';
 import { useHapticFeedback } from '../../../hooks/useHapticFeedback';
 import { createStylesHook } from '../../../hooks/useTheme';
@@ -16,15 +17,18 @@ export const SELECTION_MENU_HEIGHT = 56;
 type SelectionMenuProps = {
   readonly top: number;
   readonly layout: PitchLayout;
+  /** The menu hides during a drag, so that it never covers what is dragged. */
+  readonly drag: SharedValue<Drag | null>;
   readonly openSheet: OpenSheet;
 };
 
-export function SelectionMenu({ top, layout, openSheet }: SelectionMenuProps): ReactElement {
+export function SelectionMenu({ top, layout, drag, openSheet }: SelectionMenuProps): ReactElement {
   const styles = useStyles();
   const playHaptic = useHapticFeedback();
   const actions = useSelectionActions(layout, openSheet);
+  const dragStyle = useAnimatedStyle(() => ({ opacity: drag.get() ? 0 : 1 }));
   return (
-    <View testID="selection-menu" style={[styles.menu, { top }]}>
+    <Animated.View testID="selection-menu" style={[styles.menu, { top }, dragStyle]}>
       {actions.map(({ label, accessibilityLabel = label, icon, isActive, onPress }) => (
         <Touchable
           key={label}
@@ -41,7 +45,7 @@ export function SelectionMenu({ top, layout, openSheet }: SelectionMenuProps): R
           </AppText>
         </Touchable>
       ))}
-    </View>
+    </Animated.View>
   );
 }
 

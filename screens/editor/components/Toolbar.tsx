@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -13,6 +13,7 @@ import type { OpenSheet } from '../sheets/EditorSheet';
 import { ToolIcon } from './ToolIcon';
 
 const TOOLBAR_HEIGHT = 66;
+const MIN_TOOL_WIDTH = 47;
 
 /** In order of use, so that the first screenful covers most drills. */
 const TOOLS = [
@@ -45,6 +46,9 @@ export const Toolbar = memo(function Toolbar({ isGrid, openSheet }: ToolbarProps
   const activeTool = useEditorState((state) => state.tool);
   const homeColor = useEditorState((state) => state.fields.homeColor);
   const awayColor = useEditorState((state) => state.fields.awayColor);
+  // The last tool in view is cut in half, which shows that the row scrolls.
+  const rowWidth = useWindowDimensions().width - SPACING.sm;
+  const rowTool = { minWidth: rowWidth / (Math.floor(rowWidth / MIN_TOOL_WIDTH - 0.5) + 0.5) };
   const chooseTool = (tool: (typeof TOOLS)[number]): void => {
     playHaptic('selection');
     if (tool === 'formation') openSheet({ name: 'formation' });
@@ -65,11 +69,7 @@ export const Toolbar = memo(function Toolbar({ isGrid, openSheet }: ToolbarProps
             key={tool}
             accessibilityLabel={t(`editor.tools.${tool}`)}
             aria-selected={isActive}
-            style={[
-              styles.tool,
-              isGrid ? styles.gridTool : styles.rowTool,
-              isActive && styles.activeTool,
-            ]}
+            style={[styles.tool, isGrid ? styles.gridTool : rowTool, isActive && styles.activeTool]}
             onPress={() => chooseTool(tool)}
           >
             <View style={styles.icon}>
@@ -105,8 +105,15 @@ const useStyles = createStylesHook((colors) => ({
   },
   gridScroller: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.xs },
-  tool: { height: 54, alignItems: 'center', justifyContent: 'center', gap: 3, borderRadius: 14 },
-  rowTool: { minWidth: 47, paddingHorizontal: 6 },
+  tool: {
+    height: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    paddingHorizontal: 3,
+    borderRadius: 14,
+  },
+
   gridTool: { width: '25%' },
   activeTool: { backgroundColor: colors.primaryContainer },
   icon: { height: 26, justifyContent: 'center', pointerEvents: 'none' },

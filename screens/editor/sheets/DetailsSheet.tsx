@@ -6,13 +6,14 @@ import { z } from 'zod';
 
 import { ChipGroup } from '../../../components/ui/Chip';
 import { Field } from '../../../components/ui/Field';
+import { FormSheet } from '../../../components/ui/FormSheet';
 import { FormTextField } from '../../../components/ui/FormTextField';
+import { useRunAction } from '../../../hooks/useRunAction';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { TACTIC_TYPES, tacticFieldsSchema } from '../../../schemas/library';
 import { editFields } from '../../../state/editor/editorSession';
 import { useEditorSession } from '../hooks/useEditor';
 import type { SheetProps } from './EditorSheet';
-import { FormSheet } from './FormSheet';
 
 function splitTags(text: string): string[] {
   const tags = text.split(',').map((tag) => tag.trim());
@@ -22,8 +23,7 @@ function splitTags(text: string): string[] {
 const formSchema = tacticFieldsSchema.pick({ name: true, type: true, notes: true }).extend({
   tags: z
     .string()
-    .transform(splitTags)
-    .refine((tags) => tacticFieldsSchema.shape.tags.safeParse(tags).success, {
+    .refine((text) => tacticFieldsSchema.shape.tags.safeParse(splitTags(text)).success, {
       params: { messageKey: 'editor.details.tagsInvalid' },
     }),
 });
@@ -31,6 +31,7 @@ const formSchema = tacticFieldsSchema.pick({ name: true, type: true, notes: true
 export function DetailsSheet({ onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const session = useEditorSession();
+  const runAction = useRunAction();
   const { name, type, tags, notes } = session.getState().fields;
   const form = useValidatedForm(formSchema, { name, type, notes, tags: tags.join(', ') });
   const { control } = form;
@@ -42,7 +43,9 @@ export function DetailsSheet({ onClose }: SheetProps): ReactElement {
     <FormSheet
       title={t('editor.menu.details')}
       form={form}
-      onSubmit={(values) => editFields(session, values)}
+      onSubmit={(values) =>
+        void runAction(() => editFields(session, { ...values, tags: splitTags(values.tags) }))
+      }
       onClose={onClose}
     >
       <FormTextField

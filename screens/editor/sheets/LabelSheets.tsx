@@ -2,18 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { FormSheet } from '../../../components/ui/FormSheet';
 import { FormNumberField, FormTextField } from '../../../components/ui/FormTextField';
 import { describeObject } from '../../../domain/board/describeObject';
 import { labelObjects } from '../../../domain/board/objectEdits';
+import { useRunAction } from '../../../hooks/useRunAction';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { MAX_OBJECT_LABEL_LENGTH, type Point } from '../../../schemas/board';
 import { createOptionalTextSchema, createRequiredTextSchema } from '../../../schemas/primitives';
 import { playerFieldsSchema } from '../../../schemas/teams';
-import { applyBoardEdit, selectSelectedObjects } from '../../../state/editor/editorSession';
+import { selectSelectedObjects } from '../../../state/editor/editorSession';
 import { placeObject } from '../../../state/editor/touchActions';
-import { useEditorSession, useEditorState } from '../hooks/useEditor';
+import { useBoardEdit, useEditorSession, useEditorState } from '../hooks/useEditor';
 import type { SheetProps } from './EditorSheet';
-import { FormSheet } from './FormSheet';
 
 const labelSchema = z.object({
   label: createOptionalTextSchema(MAX_OBJECT_LABEL_LENGTH),
@@ -23,7 +24,7 @@ const textSchema = labelSchema.extend({ label: createRequiredTextSchema(MAX_OBJE
 
 export function ObjectLabelSheet({ onClose }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
-  const session = useEditorSession();
+  const editBoard = useBoardEdit();
   const object = useEditorState((state) => selectSelectedObjects(state)[0]);
   const isPlayer = object?.kind === 'player';
   const form = useValidatedForm(object?.kind === 'text' ? textSchema : labelSchema, {
@@ -35,9 +36,7 @@ export function ObjectLabelSheet({ onClose }: SheetProps): ReactElement | null {
     <FormSheet
       title={describeObject(t, { ...object, label: undefined })}
       form={form}
-      onSubmit={(values) =>
-        applyBoardEdit(session, (board) => labelObjects(board, { [object.id]: values }))
-      }
+      onSubmit={(values) => editBoard((board) => labelObjects(board, { [object.id]: values }))}
       onClose={onClose}
     >
       <FormTextField
@@ -60,12 +59,13 @@ export function NewTextSheet({
 }: SheetProps & { readonly point: Point }): ReactElement {
   const { t } = useTranslation();
   const session = useEditorSession();
+  const runAction = useRunAction();
   const form = useValidatedForm(textSchema, { label: '', number: null });
   return (
     <FormSheet
       title={t('editor.label.addText')}
       form={form}
-      onSubmit={({ label }) => placeObject(session, 'text', point, label)}
+      onSubmit={({ label }) => void runAction(() => placeObject(session, 'text', point, label))}
       onClose={onClose}
     >
       <FormTextField control={form.control} name="label" label={t('editor.label.text')} autoFocus />
