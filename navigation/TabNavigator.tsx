@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConnectivityBanner } from '../components/status/ConnectivityBanner';
+import { SyncBanner } from '../components/status/SyncBanner';
 import { Icon } from '../components/ui/Icon';
 import { TYPOGRAPHY } from '../constants/theme';
 import { isStaff } from '../domain/permissions/permissions';
@@ -36,6 +37,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return (
     <>
       <ConnectivityBanner />
+      <SyncBanner />
       <BottomTabBar {...props} />
     </>
   );

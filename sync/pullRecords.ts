@@ -122,6 +122,7 @@ export async function pullRecords(
   await runConcurrently(queries, MAX_CONCURRENT_QUERY_COUNT, async (query) => {
     await pullQuery(context, query, sizeFactor, settledTime, reportProgress);
     endedCount += 1;
+    reportProgress(0);
   });
 }
 

@@ -68,10 +68,9 @@ export async function pushRecords(
   context: SyncContext,
   { includesRefused, sizeFactor }: PushOptions,
 ): Promise<void> {
+  const pendingChanges = await context.repository.readPendingChanges();
   const { unregisteredTeamIds } = context.repository.snapshot;
-  const changes = context.repository
-    .listPendingChanges()
-    .filter(({ entry }) => includesRefused || !entry.refusal);
+  const changes = pendingChanges.filter(({ entry }) => includesRefused || !entry.refusal);
   const [newTeamChanges, otherChanges] = partition(changes, ({ entry }) =>
     unregisteredTeamIds.includes(getTeamId(entry.record) ?? ''),
   );

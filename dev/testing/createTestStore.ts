@@ -42,7 +42,9 @@ async function switchUser(
   )) {
     values.set(
       key.replace(previousPrefix, prefix),
-      text.replaceAll('"isPending":true', '"isPending":false'),
+      text
+        .replaceAll('"isPending":true', '"isPending":false')
+        .replace(/"pendingStatCount":\d+/, '"pendingStatCount":0'),
     );
   }
   await saveAccount(store, account);

@@ -1,4 +1,5 @@
 export const sync = {
+  title: 'Sync',
   labels: {
     synced: 'Synced',
     syncing: 'Syncing…',
@@ -7,5 +8,86 @@ export const sync = {
     refused: '{{count}} not synced',
     failed: 'Not synced',
     signInRequired: 'Sign in to sync',
+  },
+  phases: {
+    synced: {
+      title: 'Everything is synced',
+      message: 'Your work is on this phone and backed up in the cloud.',
+    },
+    syncing: { title: 'Syncing…', message: 'You can keep working in the meantime.' },
+    offline: {
+      title: 'You’re offline',
+      message: 'Your work is saved on this phone, and syncs when you’re back online.',
+    },
+    waiting: {
+      title: 'About to sync',
+      message: 'Your latest changes are saved on this phone and will be sent in a moment.',
+    },
+    refused: {
+      title: 'Some changes weren’t accepted',
+      message: 'They stay on this phone until they sync or you discard them.',
+    },
+    failed: {
+      title: 'Sync didn’t finish',
+      message: 'Your work is safe on this phone. Rondobook keeps trying by itself.',
+    },
+    signInRequired: {
+      title: 'Sign in to keep syncing',
+      message: 'Your sign-in has expired. You can keep working, and nothing is lost.',
+    },
+  },
+  firstSync: {
+    title: 'Bringing your work to this phone',
+    itemCount_one: '{{count}} item so far',
+    itemCount_other: '{{count}} items so far',
+  },
+  lastSynced: 'Last synced {{date}} at {{time}}',
+  lastSyncedToday: 'Last synced today at {{time}}',
+  neverSynced: 'Not synced on this phone yet',
+  syncNow: 'Sync now',
+  signIn: 'Sign in',
+  waitingTitle: 'Waiting to sync',
+  refused: {
+    title: 'Not accepted',
+    reasons: {
+      notAllowed:
+        'Your role or teams no longer allow this change. An admin can give you access again.',
+      rejected: 'The server didn’t accept this change. Try again, or update Rondobook.',
+    },
+    shortReasons: { notAllowed: 'No longer allowed', rejected: 'Refused by the server' },
+    deletion: '{{kind}}, deleted',
+    discard: 'Discard change',
+    discardAll: 'Discard all',
+    confirmTitle_one: 'Discard this change?',
+    confirmTitle_other: 'Discard {{count}} changes?',
+    confirmMessage:
+      'This phone goes back to what is in the cloud. Anything that never synced is gone for good.',
+    confirmLabel: 'Discard',
+  },
+  kinds: {
+    folders_one: 'Folder',
+    folders_other: 'Folders',
+    tactics_one: 'Tactic',
+    tactics_other: 'Tactics',
+    teams_one: 'Team',
+    teams_other: 'Teams',
+    players_one: 'Player',
+    players_other: 'Players',
+    playerDetails_one: 'Date of birth',
+    playerDetails_other: 'Dates of birth',
+    contacts_one: 'Contact',
+    contacts_other: 'Contacts',
+    reports_one: 'Player report',
+    reports_other: 'Player reports',
+    events_one: 'Schedule entry',
+    events_other: 'Schedule entries',
+    attendance_one: 'Attendance',
+    attendance_other: 'Attendance',
+    matches_one: 'Match',
+    matches_other: 'Matches',
+    sessions_one: 'Session',
+    sessions_other: 'Sessions',
+    stats_one: 'Scorebook entry',
+    stats_other: 'Scorebook entries',
   },
 } as const;

@@ -14,6 +14,7 @@ export class PageTable {
 
   private readonly pageByRecordId = new Map<string, Page>();
   private readonly pendingEntries = new Map<string, RecordEntry>();
+  private readonly refusedEntries = new Map<string, RecordEntry>();
   private readonly dirtyPages = new Set<Page>();
   private duplicates: { readonly page: Page; readonly entry: RecordEntry }[] = [];
   private lastPage: Page | null = null;
@@ -70,6 +71,14 @@ export class PageTable {
     return [...this.pendingEntries.values()];
   }
 
+  countPending(): number {
+    return this.pendingEntries.size;
+  }
+
+  listRefused(): RecordEntry[] {
+    return [...this.refusedEntries.values()];
+  }
+
   listRecords(): SyncedRecord[] {
     return this.list().map((entry) => entry.record);
   }
@@ -86,6 +95,7 @@ export class PageTable {
     page.entries.delete(id);
     this.pageByRecordId.delete(id);
     this.pendingEntries.delete(id);
+    this.refusedEntries.delete(id);
     this.dirtyPages.add(page);
   }
 
@@ -105,6 +115,8 @@ export class PageTable {
     this.pageByRecordId.set(id, page);
     if (entry.isPending) this.pendingEntries.set(id, entry);
     else this.pendingEntries.delete(id);
+    if (entry.refusal) this.refusedEntries.set(id, entry);
+    else this.refusedEntries.delete(id);
   }
 
   private getOpenPage(): Page {

@@ -1,10 +1,11 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy, uniq } from 'es-toolkit/array';
+import { mapValues } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
-import { summarizeMatch } from '../../domain/matches/summarizeMatch';
-import type { CollectionName, MatchStat } from '../../schemas/collections';
+import type { CollectionName } from '../../schemas/collections';
 import type { KeyValueStorage } from '../../services/keyValueStorage';
 import { CheckpointStore } from './CheckpointStore';
+import { MatchStatTables } from './MatchStatTables';
 import { PageTable } from './PageTable';
 import { readValues } from './readValues';
 import {
@@ -13,7 +14,6 @@ import {
   type RecordAddress,
   type RecordEntry,
 } from './recordEntry';
-import { decodeSummary, encodeSummary } from './summaryCodec';
 import {
   applyRecordChanges,
   EMPTY_SNAPSHOT,
@@ -39,10 +39,9 @@ export class RecordRepository {
   readonly checkpoint: CheckpointStore;
 
   private readonly tables: Record<ResidentCollection, PageTable>;
-  private readonly statTables = new Map<string, PageTable>();
+  private readonly statTables: MatchStatTables;
   private readonly statLoads = new Map<string, Promise<void>>();
   private storedStatKeys: Record<string, string[]> = {};
-  private readonly changedMatchIds = new Set<string>();
   private readonly listeners = new Set<() => void>();
   private readonly writeQueue: WriteQueue;
 
@@ -50,6 +49,7 @@ export class RecordRepository {
     this.tables = Object.fromEntries(
       RESIDENT_COLLECTIONS.map((name) => [name, this.createTable(name, name)]),
     ) as Record<ResidentCollection, PageTable>;
+    this.statTables = new MatchStatTables(`${options.keyPrefix}summaries/`);
     this.writeQueue = new WriteQueue(options.storage, () => this.takeStorageChanges());
     this.checkpoint = new CheckpointStore(options.storage, `${options.keyPrefix}checkpoint`, () =>
       this.flush(),
@@ -74,24 +74,34 @@ export class RecordRepository {
     return this.getTable(address).get(address.id) as RecordEntry<Name> | undefined;
   }
 
-  /** For stats, lists the loaded matches, which include every match with a pending stat. */
+  /** For stats, lists only the loaded matches. */
   listEntries<Name extends CollectionName>(collection: Name): RecordEntry<Name>[] {
-    const tables =
-      collection === 'stats'
-        ? [...this.statTables.values()]
-        : [this.tables[collection as ResidentCollection]];
-    return tables.flatMap((table) => table.list()) as RecordEntry<Name>[];
+    return this.listTables()
+      .filter((table) => table.collection === collection)
+      .flatMap((table) => table.list()) as RecordEntry<Name>[];
   }
 
-  listPendingChanges(): EntryChange[] {
-    return [...Object.values(this.tables), ...this.statTables.values()].flatMap((table) =>
-      table.listPending().map((entry) => ({ collection: table.collection, entry })),
+  /** Includes the stats of matches that are not loaded. */
+  countPending(): Record<CollectionName, number> {
+    const counts = mapValues(this.tables, (table) => table.countPending());
+    return { ...counts, stats: this.statTables.countPending() };
+  }
+
+  /** Loads the matches that have pending stats, and lists every pending entry. */
+  async readPendingChanges(): Promise<EntryChange[]> {
+    await Promise.all(
+      this.statTables.listUnloadedPendingMatchIds().map((id) => this.loadStats(id)),
     );
+    return this.listChanges((table) => table.listPending());
+  }
+
+  listRefusedChanges(): EntryChange[] {
+    return this.listChanges((table) => table.listRefused());
   }
 
   /** Returns every match that may have stats on this device, loaded or not. */
   listStatMatchIds(): string[] {
-    return [...new Set([...Object.keys(this.storedStatKeys), ...this.statTables.keys()])];
+    return uniq([...Object.keys(this.storedStatKeys), ...this.statLoads.keys()]);
   }
 
   putEntries(changes: readonly EntryChange[]): void {
@@ -147,40 +157,22 @@ export class RecordRepository {
     );
     this.updateUnregisteredTeamIds();
     this.storedStatKeys = groupBy(keysByDirectory.stats ?? [], (key) => getSegment(key, 1));
-    await this.loadSummaries(Object.keys(this.storedStatKeys));
-  }
-
-  /** Reads the stats only of matches whose summary is missing or whose stats await a push. */
-  private async loadSummaries(matchIds: readonly string[]): Promise<void> {
-    const texts = new Map(
-      await readValues(
-        this.options.storage,
-        matchIds.map((id) => this.getSummaryKey(id)),
-      ),
-    );
-    const matchSummaries = new Map(this.snapshot.matchSummaries);
-    const matchIdsToLoad: string[] = [];
-    for (const matchId of matchIds) {
-      const cached = decodeSummary(texts.get(this.getSummaryKey(matchId)) ?? '');
-      if (!cached || cached.hasPendingStats) matchIdsToLoad.push(matchId);
-      else if (cached.summary) matchSummaries.set(matchId, cached.summary);
-    }
-    this.snapshot = { ...this.snapshot, matchSummaries };
-    await Promise.all(matchIdsToLoad.map((matchId) => this.loadStats(matchId)));
-    for (const matchId of matchIdsToLoad) this.changedMatchIds.add(matchId);
+    const matchIds = await this.statTables.loadSummaries(storage, Object.keys(this.storedStatKeys));
+    await Promise.all(matchIds.map((matchId) => this.loadStats(matchId)));
+    this.statTables.markChanged(matchIds);
+    this.publish();
   }
 
   private async readStats(matchId: string): Promise<void> {
     const table = this.createTable('stats', `stats/${matchId}`);
     await this.loadPages(table, this.storedStatKeys[matchId] ?? []);
-    this.statTables.set(matchId, table);
+    this.statTables.addTable(matchId, table);
     const flushTable = (): Promise<void> => {
-      this.changedMatchIds.add(matchId);
-      this.publish(this.computeStatChanges([matchId]));
+      this.statTables.markChanged([matchId]);
       return this.flush();
     };
     await table.resolveDuplicates(flushTable).catch(() => {});
-    this.publish(this.computeStatChanges([matchId]));
+    this.publish();
   }
 
   private async loadPages(table: PageTable, keys: readonly string[]): Promise<void> {
@@ -210,45 +202,20 @@ export class RecordRepository {
       if (changes) this.snapshot = applyRecordChanges(this.snapshot, collection, new Map(changes));
     }
     if (addressesByCollection.teams) this.updateUnregisteredTeamIds();
-    const matchIds = new Set(addressesByCollection.stats?.map(({ matchId }) => matchId as string));
-    for (const matchId of matchIds) this.changedMatchIds.add(matchId);
-    this.publish(matchIds.size > 0 ? this.computeStatChanges(matchIds) : {});
+    this.statTables.markChanged(uniq(addresses.flatMap(({ matchId }) => matchId ?? [])));
+    this.publish();
     // flush() reports a failure through snapshot.hasFailedWrite.
     this.flush().catch(() => {});
   }
 
-  private computeStatChanges(matchIds: Iterable<string>): Partial<WorkspaceSnapshot> {
-    const statsByMatchId = new Map(this.snapshot.statsByMatchId);
-    const matchSummaries = new Map(this.snapshot.matchSummaries);
-    for (const matchId of matchIds) {
-      const stats = this.getStatTable(matchId)
-        .listRecords()
-        .filter((record) => record.deletedAt === null) as MatchStat[];
-      statsByMatchId.set(matchId, stats);
-      if (stats.length > 0) matchSummaries.set(matchId, summarizeMatch(stats));
-      else matchSummaries.delete(matchId);
-    }
-    return { statsByMatchId, matchSummaries };
-  }
-
   private takeStorageChanges(): StorageChanges {
-    const matchIds = [...this.changedMatchIds];
-    this.changedMatchIds.clear();
-    const tables = [
-      ...Object.values(this.tables),
-      ...matchIds.map((matchId) => this.getStatTable(matchId)),
-    ];
-    return {
-      values: tables.flatMap((table) => table.takeChangedPages()),
-      cachedValues: matchIds.map((matchId) => [
-        this.getSummaryKey(matchId),
-        encodeSummary(this.snapshot.matchSummaries.get(matchId), this.getStatTable(matchId)),
-      ]),
-    };
+    const { values, cachedValues } = this.statTables.takeStorageChanges();
+    const pages = Object.values(this.tables).flatMap((table) => table.takeChangedPages());
+    return { values: [...pages, ...values], cachedValues };
   }
 
-  private publish(changes: Partial<WorkspaceSnapshot>): void {
-    this.snapshot = { ...this.snapshot, ...changes };
+  private publish(changes: Partial<WorkspaceSnapshot> = {}): void {
+    this.snapshot = { ...this.snapshot, ...this.statTables.views, ...changes };
     for (const listener of this.listeners) listener();
   }
 
@@ -261,17 +228,18 @@ export class RecordRepository {
   }
 
   private getTable({ collection, matchId }: RecordAddress): PageTable {
-    return collection === 'stats' ? this.getStatTable(matchId ?? '') : this.tables[collection];
+    return collection === 'stats'
+      ? this.statTables.getTable(matchId ?? '')
+      : this.tables[collection];
   }
 
-  private getStatTable(matchId: string): PageTable {
-    const table = this.statTables.get(matchId);
-    if (!table)
-      throw new Error(`Stats of matchId "${matchId}" are not loaded; await loadStats first`);
-    return table;
+  private listTables(): PageTable[] {
+    return [...Object.values(this.tables), ...this.statTables.listTables()];
   }
 
-  private getSummaryKey(matchId: string): string {
-    return `${this.options.keyPrefix}summaries/${matchId}`;
+  private listChanges(listEntries: (table: PageTable) => RecordEntry[]): EntryChange[] {
+    return this.listTables().flatMap((table) =>
+      listEntries(table).map((entry) => ({ collection: table.collection, entry })),
+    );
   }
 }

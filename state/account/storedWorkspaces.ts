@@ -19,7 +19,7 @@ export async function readRepository(
 
 export async function countPendingRecords(store: AppStore, workspaceId: string): Promise<number> {
   const repository = await readRepository(store, workspaceId);
-  return repository.listPendingChanges().length;
+  return sum(Object.values(repository.countPending()));
 }
 
 /** Counts the unsynced records of every workspace, open or not. */

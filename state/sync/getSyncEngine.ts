@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit/math';
 import { isEqual } from 'es-toolkit/predicate';
 
 import type { SyncContext } from '../../sync/SyncContext';
@@ -34,9 +35,9 @@ function createSyncEngine(store: AppStore, workspace: OpenWorkspace): SyncEngine
     if (context.isOpen() && !isEqual(sync, current)) store.setState({ sync });
   };
   const readPendingState = (): Partial<SyncState> => {
-    const changes = repository.listPendingChanges();
-    const refusedChanges = changes.filter(({ entry }) => entry.refusal);
-    return { pendingCount: changes.length, refusedChanges };
+    const pendingCounts = repository.countPending();
+    const pendingCount = sum(Object.values(pendingCounts));
+    return { pendingCounts, pendingCount, refusedChanges: repository.listRefusedChanges() };
   };
   const getLastSyncedAt = (): number | null => repository.checkpoint.value.lastSyncedAt;
 

@@ -1,4 +1,6 @@
+import { COLLECTION_NAMES } from '../../schemas/collections';
 import type { AppState } from '../AppState';
+import { createSelector } from '../createSelector';
 
 export type SyncPhase =
   'synced' | 'syncing' | 'offline' | 'waiting' | 'refused' | 'failed' | 'signInRequired';
@@ -7,6 +9,18 @@ export type SyncPhase =
 export function selectWaitingCount({ sync }: AppState): number {
   return sync.pendingCount - sync.refusedChanges.length;
 }
+
+/** The same records, counted by collection. */
+export const selectWaitingGroups = createSelector(
+  [(state) => state.sync.pendingCounts, (state) => state.sync.refusedChanges],
+  (pendingCounts, refusedChanges) =>
+    COLLECTION_NAMES.map((collection) => {
+      const refusedCount = refusedChanges.filter(
+        (change) => change.collection === collection,
+      ).length;
+      return { collection, count: (pendingCounts[collection] ?? 0) - refusedCount };
+    }).filter(({ count }) => count > 0),
+);
 
 /** A routine pull stays 'synced', so that labels do not flicker every minute. */
 export function selectSyncPhase(state: AppState): SyncPhase {

@@ -2,10 +2,11 @@ import { onSchedule } from 'firebase-functions/scheduler';
 
 import type { Dependencies } from '../createDependencies';
 import type { CloudFunctions } from '../shared/defineCallable';
+import { purgeSharingData } from '../sharing/sharingCleanup';
 import { purgeDeletedRecords } from './purgeDeletedRecords';
 import { purgeExpiredDocuments } from './purgeExpiredDocuments';
 
-const PURGE_STEPS = [purgeDeletedRecords, purgeExpiredDocuments];
+const PURGE_STEPS = [purgeDeletedRecords, purgeExpiredDocuments, purgeSharingData];
 
 /** Runs every step, even when another fails. */
 export async function runDailyPurge({
