@@ -7,21 +7,21 @@ function getLast<Element>(elements: Element[]): Element {
 /** Presses the button named `name`. When a sheet repeats a name, its button is the last one. */
 export async function pressButton(name: string | RegExp): Promise<void> {
   const button = getLast(await screen.findAllByRole('button', { name }));
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 export async function pressText(text: string | RegExp): Promise<void> {
   const element = getLast(await screen.findAllByText(text));
-  await act(async () => fireEvent.press(element));
+  await act(async () => void fireEvent.press(element));
 }
 
 export async function openTab(name: string): Promise<void> {
-  await act(async () => fireEvent.press(screen.getByTestId(`tab-${name}`)));
+  await act(async () => void fireEvent.press(screen.getByTestId(`tab-${name}`)));
 }
 
 export async function enterText(label: string | RegExp, text: string): Promise<void> {
   const input = getLast(await screen.findAllByLabelText(label));
-  await act(async () => fireEvent.changeText(input, text));
+  await act(async () => void fireEvent.changeText(input, text));
 }
 
 /** Sets a DateField to YYYY-MM-DD text, or a TimeField to HH:mm text. */
@@ -33,5 +33,5 @@ export async function pickDate(label: string, text: string): Promise<void> {
 
 export async function answerDialog(name: string): Promise<void> {
   const button = within(await screen.findByTestId('confirm-dialog')).getByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }

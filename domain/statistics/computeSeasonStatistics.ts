@@ -6,6 +6,7 @@ import { listPlayerTotals, sumTeamStatistics, type PlayerTotalsEntry } from './p
 import { getGroupKey } from './seasons';
 
 export type MatchOutcome = 'win' | 'draw' | 'loss';
+export type MatchScore = Pick<MatchSummary, 'status' | 'goalsFor' | 'goalsAgainst' | 'shootout'>;
 export type MatchResult = {
   readonly match: Match;
   readonly start: number;
@@ -19,7 +20,7 @@ export function getOutcome({ goalsFor, goalsAgainst }: Score): MatchOutcome {
 }
 
 /** A shoot-out decides a draw, unlike in a season's record. */
-export function getMatchOutcome(summary: MatchSummary): MatchOutcome {
+export function getMatchOutcome(summary: MatchScore): MatchOutcome {
   const outcome = getOutcome(summary);
   return outcome === 'draw' && summary.shootout ? getOutcome(summary.shootout) : outcome;
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 
 import { EventFacts } from '../../components/schedule/EventFacts';
 import { EventMenu } from '../../components/schedule/EventMenu';
@@ -16,6 +17,7 @@ import { getEventTitle } from '../../domain/schedule/eventText';
 import { useAppState } from '../../hooks/useAppStore';
 import { useLiveMatchSync } from '../../hooks/useLiveMatchSync';
 import { selectLineup } from '../../state/matches/lineupSelectors';
+import { selectMatchScore } from '../../state/matches/statisticsSelectors';
 import { PlanSection } from './components/PlanSection';
 import { ScoreCard } from './components/ScoreCard';
 import { useMatchContext, type MatchContext } from './hooks/useMatchContext';
@@ -25,7 +27,7 @@ function MatchDetail({ match, event, team, canManage }: MatchContext): ReactElem
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const matchId = match.id;
-  const summary = useAppState((state) => state.matchSummaries.get(matchId));
+  const summary = useAppState(useShallow((state) => selectMatchScore(state, matchId)));
   const starterCount = useAppState((state) => listStarters(selectLineup(state, match)).length);
   const status = summary?.status ?? 'scheduled';
   useLiveMatchSync(status === 'live' ? matchId : null);

@@ -1,13 +1,24 @@
+import { pick } from 'es-toolkit/object';
 import type { TFunction } from 'i18next';
 
 import { buildSeasonReport } from '../../domain/statistics/buildSeasonReport';
-import { filterResults, type MatchResult } from '../../domain/statistics/computeSeasonStatistics';
+import {
+  filterResults,
+  type MatchResult,
+  type MatchScore,
+} from '../../domain/statistics/computeSeasonStatistics';
 import { sumPlayerTotals, type PlayerTotals } from '../../domain/statistics/playerTotals';
 import { listDistinctNames } from '../../domain/statistics/seasons';
 import type { AppState } from '../AppState';
 import { createSelector } from '../createSelector';
 import { selectTeamPlayers } from '../teams/teamSelectors';
 import { selectTeamMatches } from './seasonSelectors';
+
+/** Returns a new object on every call. Its values change only with the score or the status. */
+export function selectMatchScore(state: AppState, matchId: string): MatchScore | undefined {
+  const summary = state.matchSummaries.get(matchId);
+  return summary && pick(summary, ['status', 'goalsFor', 'goalsAgainst', 'shootout']);
+}
 
 /** A team's final matches, oldest first. */
 export const selectTeamResults = createSelector(

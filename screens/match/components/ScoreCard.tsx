@@ -6,13 +6,15 @@ import { OUTCOME_TONES } from '../../../components/statistics/outcomeTones';
 import { AppText } from '../../../components/ui/AppText';
 import { Badge } from '../../../components/ui/Badge';
 import { RADIUS, SPACING } from '../../../constants/theme';
-import { getMatchOutcome } from '../../../domain/statistics/computeSeasonStatistics';
+import {
+  getMatchOutcome,
+  type MatchScore,
+} from '../../../domain/statistics/computeSeasonStatistics';
 import { createStylesHook } from '../../../hooks/useTheme';
-import type { MatchSummary } from '../../../schemas/matchSummary';
 import type { MatchContext } from '../hooks/useMatchContext';
 
 type ScoreCardProps = Pick<MatchContext, 'match' | 'team'> & {
-  readonly summary: MatchSummary;
+  readonly summary: MatchScore;
   readonly label?: string;
   readonly scorersFor?: readonly string[];
   readonly scorersAgainst?: readonly string[];
