@@ -395,7 +395,7 @@ service cloud.firestore {
         return data.keys().hasOnly(['ownerId', 'mediaId', 'index', 'chunkCount', 'name', 'mimeType',
             'bytes', 'createdAt'])
           && isId(data.mediaId)
-          && isInteger(data.chunkCount, 1, 10)
+          && isInteger(data.chunkCount, 1, 8)
           && isInteger(data.index, 0, data.chunkCount - 1)
           && chunkId == data.ownerId + '_' + data.mediaId + '_' + string(data.index)
           && isText(data.name, 0, 255)

@@ -1,6 +1,6 @@
-/** firestore.rules enforces the same two limits. */
+/** firestore.rules enforces both limits. A whole file fits one 4 MiB gRPC message. */
 export const MEDIA_CHUNK_BYTE_COUNT = 500_000;
-export const MAX_MEDIA_CHUNK_COUNT = 10;
+export const MAX_MEDIA_CHUNK_COUNT = 8;
 export const MAX_MEDIA_BYTE_COUNT = MEDIA_CHUNK_BYTE_COUNT * MAX_MEDIA_CHUNK_COUNT;
 
 export const MEDIA_COLLECTION = 'media';

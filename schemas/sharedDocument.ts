@@ -6,12 +6,14 @@ import { calendarDateSchema, notesSchema, recordIdSchema, timestampSchema } from
 import { regionSchema } from './region';
 import { EVENT_KINDS } from './schedule';
 import { SHARE_KINDS } from './shareSubject';
+import { reportFieldsSchema } from './teams';
 
 const MAX_ITEM_COUNT = 1000;
 
 /** Display text, already translated and formatted. */
 const textSchema = z.string().max(20_000);
 const countSchema = z.int().min(0).max(1_000_000);
+const evaluationSchema = reportFieldsSchema.shape.evaluation;
 
 function createListSchema<Item extends z.ZodType>(itemSchema: Item): z.ZodArray<Item> {
   return z.array(itemSchema).max(MAX_ITEM_COUNT);
@@ -41,9 +43,7 @@ const chartDataSchema = z.discriminatedUnion('kind', [
   }),
   z.object({
     kind: z.literal('evaluations'),
-    points: createListSchema(
-      z.object({ date: calendarDateSchema, evaluation: z.int().min(1).max(5) }),
-    ),
+    points: createListSchema(z.object({ date: calendarDateSchema, evaluation: evaluationSchema })),
   }),
 ]);
 export type ChartData = z.infer<typeof chartDataSchema>;
@@ -92,9 +92,10 @@ const sectionSchema = z.discriminatedUnion('kind', [
       }),
     ),
   }),
+  createSectionSchema('evaluation', { caption: textSchema, evaluation: evaluationSchema }),
   createSectionSchema('report', {
     caption: textSchema,
-    evaluation: z.int().min(1).max(5),
+    evaluation: evaluationSchema,
     text: notesSchema,
   }),
   createSectionSchema('agenda', {
@@ -122,7 +123,7 @@ const sectionSchema = z.discriminatedUnion('kind', [
     diagram: diagramSchema.nullable(),
   }),
   createSectionSchema('lineup', {
-    diagram: diagramSchema.nullable(),
+    diagram: diagramSchema,
     starters: z.array(playerSchema).max(11),
     substitutes: z.array(playerSchema).max(MAX_SQUAD_SIZE),
   }),

@@ -10,7 +10,13 @@ import type { MatchReport } from '../../domain/statistics/buildMatchReport';
 import { getFullName } from '../../domain/teams/playerNames';
 import type { Match, Player, ScheduleEvent, Tactic, Team } from '../../schemas/collections';
 import type { DocumentContent, Section, SectionOf } from '../../schemas/sharedDocument';
-import { addHeading, buildTextSections, joinFacts, type TextContext } from './documentText';
+import {
+  addHeading,
+  buildTextSections,
+  describeMeeting,
+  joinFacts,
+  type TextContext,
+} from './documentText';
 import { buildFigureSections, buildTableSections } from './statisticSections';
 
 export type Fixture = {
@@ -23,6 +29,7 @@ export type Fixture = {
 
 type CoachingNotes = { readonly notes: string; readonly tactics: readonly Tactic[] };
 
+const SCORE_KINDS: readonly TimelineKind[] = ['goal', 'goalAgainst', 'periodEnd'];
 const MARKERS: Partial<Record<TimelineKind, SectionOf<'timeline'>['entries'][number]['marker']>> = {
   goal: 'goal',
   goalAgainst: 'goalAgainst',
@@ -87,6 +94,29 @@ function buildScoreboard(
   };
 }
 
+function buildTimelineSections(
+  { match, players }: Fixture,
+  { keyEntries }: MatchReport,
+  { t }: TextContext,
+): Section[] {
+  const entries = keyEntries
+    .filter(({ kind }) => kind !== 'periodStart')
+    .map((entry) => {
+      const { minute, title, detail } = describeTimelineEntry(entry, { t, players, format: match });
+      const score =
+        SCORE_KINDS.includes(entry.kind) && formatScore({ ...entry.score, shootout: null }, t);
+      return {
+        minute,
+        detail,
+        title: joinFacts([title, score]),
+        marker: MARKERS[entry.kind] ?? 'other',
+      };
+    });
+  return entries.length === 0
+    ? []
+    : [{ kind: 'timeline', title: t('documents.match.timeline'), entries }];
+}
+
 export function buildMatchReportContent(
   fixture: Fixture,
   report: MatchReport,
@@ -94,8 +124,7 @@ export function buildMatchReportContent(
   context: TextContext,
 ): DocumentContent {
   const { t } = context;
-  const { match, players } = fixture;
-  const { shotIntervals, keyEntries, columns, rows } = report;
+  const { shotIntervals, columns, rows } = report;
   const sections = [
     buildScoreboard(fixture, report, context),
     ...buildFigureSections('', report.figures),
@@ -115,13 +144,7 @@ export function buildMatchReportContent(
       t,
     ),
   );
-  if (report.summary.hasMinutes && keyEntries.length > 0) {
-    const entries = keyEntries.map((entry) => ({
-      ...describeTimelineEntry(entry, { t, players, format: match }),
-      marker: MARKERS[entry.kind] ?? 'other',
-    }));
-    sections.push({ kind: 'timeline', title: t('documents.match.timeline'), entries });
-  }
+  if (report.summary.hasMinutes) sections.push(...buildTimelineSections(fixture, report, context));
   if (review) sections.push(...buildCoachingSections(t('documents.match.review'), review, context));
   return { ...describeFixture(fixture, context), sections };
 }
@@ -133,7 +156,7 @@ export function buildLineupContent(
   plan: CoachingNotes,
   context: TextContext,
 ): DocumentContent {
-  const { t, dateFormatter } = context;
+  const { t } = context;
   const { match, event, team } = fixture;
   const describePlayer = (player: Player): SectionOf<'lineup'>['starters'][number] => ({
     number: String(player.number ?? ''),
@@ -141,12 +164,13 @@ export function buildLineupContent(
     detail: player === lineup.slots[0]?.player ? t('documents.lineup.goalkeeper') : '',
   });
   const heading = describeFixture(fixture, context);
-  const meeting =
-    event.meetingTime !== null &&
-    t('schedule.meetAt', { time: dateFormatter.formatTime(event.meetingTime) });
   return {
     ...heading,
-    subtitle: joinFacts([match.competition, heading.subtitle, meeting]),
+    subtitle: joinFacts([
+      match.competition,
+      heading.subtitle,
+      describeMeeting(event.meetingTime, context),
+    ]),
     sections: [
       {
         kind: 'lineup',

@@ -37,16 +37,20 @@ function describePlayer(
   };
 }
 
-function buildReportSection(
-  { type, date, authorName, evaluation, text }: PlayerReport,
+function describeReport(
+  { type, date, authorName }: PlayerReport,
   { t, dateFormatter }: TextContext,
-): Section {
-  const caption = joinFacts([
+): string {
+  return joinFacts([
     t(`teams.reportTypes.${type}`),
     dateFormatter.formatDate(date, 'dayMonthYear'),
     authorName,
   ]);
-  return { kind: 'report', title: '', caption, evaluation, text };
+}
+
+function buildReportSection(report: PlayerReport, context: TextContext): Section {
+  const { evaluation, text } = report;
+  return { kind: 'report', title: '', caption: describeReport(report, context), evaluation, text };
 }
 
 export function buildPlayerReportContent(
@@ -57,7 +61,15 @@ export function buildPlayerReportContent(
   return {
     ...describePlayer(teamPlayer, context),
     fileNameSuffix: report.date,
-    sections: [buildReportSection(report, context)],
+    sections: [
+      {
+        kind: 'evaluation',
+        title: '',
+        caption: describeReport(report, context),
+        evaluation: report.evaluation,
+      },
+      ...buildTextSections(context.t('documents.player.comments'), report.text),
+    ],
   };
 }
 

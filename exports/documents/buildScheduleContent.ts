@@ -5,7 +5,7 @@ import { getEventTitle, getShortTeamName } from '../../domain/schedule/eventText
 import { filterEntriesInRange, type ScheduleEntry } from '../../domain/schedule/scheduleEntries';
 import type { Team } from '../../schemas/collections';
 import type { DocumentContent, Section, SectionOf } from '../../schemas/sharedDocument';
-import { joinFacts, type TextContext } from './documentText';
+import { describeMeeting, joinFacts, type TextContext } from './documentText';
 
 export const MAX_AGENDA_EVENT_COUNT = 500;
 
@@ -21,8 +21,9 @@ type Schedule = {
 function describeEntry(
   { event, match, team }: ScheduleEntry,
   teams: readonly Team[],
-  { t, dateFormatter }: TextContext,
+  context: TextContext,
 ): SectionOf<'agenda'>['events'][number] {
+  const { t, dateFormatter } = context;
   const { formatDate, formatTime } = dateFormatter;
   const { kind, start, end, meetingTime, isAllDay, isCancelled } = event;
   const lastDay = formatDate(end, 'dayMonth');
@@ -38,11 +39,7 @@ function describeEntry(
     name: getEventTitle(t, event, match, getShortTeamName(team, teams)),
     detail: isCancelled
       ? t('schedule.cancelled')
-      : joinFacts([
-          match?.competition,
-          event.location,
-          meetingTime !== null && t('schedule.meetAt', { time: formatTime(meetingTime) }),
-        ]),
+      : joinFacts([match?.competition, event.location, describeMeeting(meetingTime, context)]),
   };
 }
 

@@ -18,6 +18,18 @@ export function getFullTitle(
   return t('documents.fullTitle', { kind: t(`documents.kinds.${kind}`), title });
 }
 
+/** Returns "Meet at 09:45" with non-breaking spaces, or '' when meetingTime is null. */
+export function describeMeeting(
+  meetingTime: number | null,
+  { t, dateFormatter }: TextContext,
+): string {
+  if (meetingTime === null) return '';
+  return t('schedule.meetAt', { time: dateFormatter.formatTime(meetingTime) }).replace(
+    / /g,
+    '\u00A0',
+  );
+}
+
 /** Returns no section when `text` is blank. */
 export function buildTextSections(title: string, text: string): Section[] {
   return text.trim() === '' ? [] : [{ kind: 'text', title, text }];

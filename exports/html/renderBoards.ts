@@ -73,7 +73,11 @@ export function renderActivity(
   </div>`;
 }
 
-function renderPlayers(heading: string, players: SectionOf<'lineup'>['starters']): Markup {
+function renderPlayers(
+  heading: string,
+  players: SectionOf<'lineup'>['starters'],
+  className: string,
+): Markup {
   const items = players.map(
     ({ number, name, detail }) =>
       html`<li>
@@ -81,9 +85,9 @@ function renderPlayers(heading: string, players: SectionOf<'lineup'>['starters']
         ><span><b>${name}</b> <span class="secondary">${detail}</span></span>
       </li>`,
   );
-  return html`<div>
+  return html`<div class="card stack">
     <p class="label">${heading}</p>
-    <ul class="entries players">
+    <ul class="entries players ${className}">
       ${items}
     </ul>
   </div>`;
@@ -93,15 +97,15 @@ export function renderLineup(
   { diagram, starters, substitutes }: SectionOf<'lineup'>,
   { t }: RenderContext,
 ): Markup {
+  const starterList =
+    starters.length > 0
+      ? renderPlayers(t('documents.lineup.starters'), starters, 'starters')
+      : html`<p class="card">${t('documents.lineup.empty')}</p>`;
   return html`<div class="split lineup">
-    ${diagram && html`<div class="diagram">${renderBoard(buildBoardSvg(diagram), t('documents.board.diagram'))}</div>`}
-    <div class="card stack">
-      ${
-        starters.length > 0
-          ? renderPlayers(t('documents.lineup.starters'), starters)
-          : renderParagraph(t('documents.lineup.empty'))
-      }
-      ${substitutes.length > 0 && renderPlayers(t('documents.lineup.substitutes'), substitutes)}
+      <div class="diagram">
+        ${renderBoard(buildBoardSvg(diagram), t('documents.board.diagram'))}
+      </div>
+      ${starterList}
     </div>
-  </div>`;
+    ${substitutes.length > 0 && renderPlayers(t('documents.lineup.substitutes'), substitutes, 'columns')}`;
 }

@@ -12,7 +12,7 @@ import { buildPrintStylesheet, PAGE_STYLESHEET } from './stylesheets';
 
 /** In points. */
 export const PRINT_MARGIN = 36;
-const MAX_SHORT_TITLE_LENGTH = 28;
+const MAX_SHORT_TITLE_LENGTH = 22;
 
 /** The page's Content-Security-Policy holds the hash of exactly the text between the tags. */
 function renderStyle(stylesheet: string): Markup {
@@ -41,12 +41,11 @@ function renderHtml(t: TFunction, title: string, head: Markup, body: Markup): st
 
 function renderMain(document: SharedDocument, medium: Medium, context: TextContext): Markup {
   const { kind, title, subtitle, sections } = document;
-  const lastDiagramIndex = sections
-    .map((section) => section.kind === 'activity' && !!section.diagram)
-    .lastIndexOf(true);
+  const hasDiagram = sections.some((section) => section.kind === 'activity' && section.diagram);
+  const lastActivityIndex = sections.map((section) => section.kind).lastIndexOf('activity');
   const content = sections.map((section, index) => [
     renderSection(section, { ...context, medium, sectionId: `section-${index}` }),
-    index === lastDiagramIndex && renderLegend(context),
+    hasDiagram && index === lastActivityIndex && renderLegend(context),
   ]);
   return html`<main>
     <div class="heading">

@@ -81,17 +81,32 @@ function renderTimeline({ entries }: SectionOf<'timeline'>): Markup {
   </ol>`;
 }
 
+function renderRating(evaluation: number): Markup[] {
+  return EVALUATIONS.map((value) => html`<i class="${value <= evaluation && 'filled'}"></i>`);
+}
+
+function renderEvaluation(
+  { caption, evaluation }: SectionOf<'evaluation'>,
+  { t }: RenderContext,
+): Markup {
+  return html`<div class="scoreboard">
+    <p class="label">${caption}</p>
+    <p class="number score">${t('documents.player.evaluationScore', { evaluation })}</p>
+    <h3>${getEvaluationLabel(t, evaluation)}</h3>
+    <p class="rating">${renderRating(evaluation)}</p>
+  </div>`;
+}
+
 function renderReport(
   { caption, evaluation, text }: SectionOf<'report'>,
   { t }: RenderContext,
 ): Markup {
-  const steps = EVALUATIONS.map(
-    (value) => html`<i class="${value <= evaluation && 'filled'}"></i>`,
-  );
   const name = getEvaluationLabel(t, evaluation);
   return html`<div class="card stack">
     <p class="label">${caption}</p>
-    <p class="rating">${steps}<b>${t('documents.player.evaluation', { evaluation, name })}</b></p>
+    <p class="rating">
+      ${renderRating(evaluation)}<b>${t('documents.player.evaluation', { evaluation, name })}</b>
+    </p>
     ${renderParagraph(text)}
   </div>`;
 }
@@ -112,6 +127,8 @@ function renderContent(section: Section, context: RenderContext): Markup {
       return renderTable(section, context);
     case 'timeline':
       return renderTimeline(section);
+    case 'evaluation':
+      return renderEvaluation(section, context);
     case 'report':
       return renderReport(section, context);
     case 'agenda':

@@ -7,7 +7,8 @@ import type { RenderContext } from './RenderContext';
 import { renderParagraph } from './renderText';
 
 /** The rows that fit one Letter page on iOS, whose web view prints a CSS pixel as 0.8 pt. */
-const MAX_PRINTED_ROW_COUNTS = { statistics: 30, agenda: 16 } as const;
+const MAX_PRINTED_ROW_COUNTS = { statistics: 30, agenda: 24 } as const;
+const MAX_PHONE_COLUMN_COUNT = 6;
 
 /**
  * iOS does not repeat a table's header on a new page. Printed rows are therefore split into tables
@@ -57,7 +58,10 @@ export function renderTable(
         ${cells.map((cell) => html`<td class="${cell === MISSING_VALUE_TEXT && 'absent'}">${cell}</td>`)}
       </tr>`,
   );
-  return html`${renderRows('statistics', headings, tableRows, context)}${renderParagraph(footnote, 'footnote')}`;
+  const isScrollable = context.medium === 'page' && headings.length > MAX_PHONE_COLUMN_COUNT;
+  const hint =
+    isScrollable && renderParagraph(context.t('documents.page.scrollHint'), 'footnote hint');
+  return html`${renderRows('statistics', headings, tableRows, context)}${hint}${renderParagraph(footnote, 'footnote')}`;
 }
 
 export function renderAgenda({ events }: SectionOf<'agenda'>, context: RenderContext): Markup {

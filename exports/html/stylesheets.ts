@@ -42,7 +42,7 @@ h2 + .card { margin-top: 0; }
 .sides { display: flex; align-items: center; gap: 0.9rem; }
 .sides > * { flex: 1; }
 .sides > .center { flex: none; }
-.sides b { font-size: 1.1rem; font-weight: 800; line-height: 1.2; }
+.sides b { padding-block: 0.5rem; font-size: 1.1rem; font-weight: 800; line-height: 1.2; }
 .sides.goals { align-items: flex-start; margin-top: 0.2rem; }
 .score { font-size: 3.7rem; line-height: 1.2; }
 .badge { display: inline-block; padding: 0.2rem 0.75rem; border-radius: 2rem; font-size: 0.85rem; font-weight: 800; color: var(--onScoreboard); background: var(--scoreboardControl); }
@@ -65,9 +65,9 @@ tbody th .secondary { font-weight: 400; }
 .named .number { flex: none; width: 1.7rem; font-size: 1.15rem; line-height: 1; color: var(--textSecondary); }
 
 .entries li { display: flex; align-items: baseline; gap: 0.55rem; padding: 0.22rem 0; }
-.entries .number { flex: none; width: 2.6rem; font-size: 1.15rem; line-height: 1; color: var(--textSecondary); }
+.entries .number { flex: none; width: 2.8rem; letter-spacing: 0.04em; font-size: 1.15rem; line-height: 1; color: var(--textSecondary); }
 .players .number { width: 1.4rem; }
-.marker { flex: none; width: 0.7rem; height: 0.7rem; border-radius: 50%; }
+.marker { flex: none; width: 0.75rem; height: 0.75rem; border-radius: 50%; }
 .marker.goal { background: var(--primary); }
 .marker.goalAgainst { background: var(--outline); }
 .marker.yellowCard, .marker.redCard { width: 0.6rem; height: 0.8rem; margin: 0 0.05rem; border-radius: 2px; }
@@ -78,6 +78,9 @@ tbody th .secondary { font-weight: 400; }
 .rating { display: flex; align-items: center; gap: 0.25rem; }
 .rating i { width: 1.5rem; height: 0.55rem; border-radius: 1rem; background: var(--divider); }
 .rating i.filled { background: var(--chartStrong); }
+.scoreboard .rating { justify-content: center; margin-top: 0.7rem; }
+.scoreboard .rating i { width: 2.4rem; background: var(--scoreboardControl); }
+.scoreboard .rating i.filled { background: ${THEME_COLORS.dark.chartStrong}; }
 .rating b { margin-left: 0.45rem; }
 
 .agenda td { padding-block: 0.7rem; text-align: left; white-space: normal; font-variant-numeric: normal; }
@@ -103,10 +106,13 @@ body { max-width: 45rem; margin: 0 auto; padding: 1.3rem 1.3rem 2.4rem; }
 .button { flex: none; display: inline-flex; align-items: center; justify-content: center; min-height: 44px; padding: 0 1.1rem; border-radius: 0.95rem; font-weight: 600; text-decoration: none; color: var(--onPrimary); background: var(--primary); }
 .button:active { opacity: 0.7; }
 .figures > * { flex: 1 0 25%; }
+.figures:has(> :nth-child(3n):last-child) > * { flex-basis: 33%; }
 .chart { max-width: 28rem; margin-inline: auto; }
 .card.flush { overflow-x: auto; }
 .statistics tr > :first-child { position: sticky; left: 0; min-width: 10.5rem; background: var(--surface); }
 .statistics tr > * { min-width: 2.5rem; }
+.statistics .secondary { display: block; }
+@media (min-width: 45rem) { .hint { display: none; } }
 .agenda thead { display: none; }
 .agenda tbody tr:first-child { border-top: 0; }
 .card.split > .diagram { margin-top: 0.9rem; }
@@ -131,24 +137,36 @@ export function buildPrintStylesheet(margin: number): string {
   return `${BASE_RULES}
 @page { margin: ${margin}pt; @bottom-right { content: counter(page) ' / ' counter(pages); font: 400 9px ${TEXT_FONT}; color: ${THEME_COLORS.light.textSecondary}; } }
 html { font-size: 12px; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-h2 { break-after: avoid; }
-section, tr, li, figure, .card.flush { break-inside: avoid; }
-.frames-section, .text-section { break-inside: auto; }
+body { padding: 0 1px; }
+h1.long { font-size: 1.8rem; }
+h2 { margin: 1.2rem 0 0.5rem; break-after: avoid; }
+section, tr, li, figure, .card.flush, .card.stack { break-inside: avoid; }
+.heading + section, .frames-section, .text-section { break-inside: auto; }
 main > .legend, .footnote { break-before: avoid; }
+.card, .scoreboard { padding-block: 0.85rem; }
 .card { -webkit-box-decoration-break: clone; box-decoration-break: clone; }
-.masthead { padding-bottom: 0.9rem; border-bottom: 2px solid var(--textPrimary); }
+.masthead { margin-bottom: 1.1rem; padding-bottom: 0.9rem; border-bottom: 2px solid var(--textPrimary); }
 .figures > * { flex: 1; }
-th, td { padding-block: 0.34rem; }
-.statistics th + th, .statistics td { width: 3.3rem; }
-.agenda td { padding-block: 0.4rem; }
+th, td { padding-block: 0.24rem; }
+.statistics th + th, .statistics td { width: 3.1rem; }
+.statistics .secondary, .entries .secondary { margin-left: 0.3rem; }
+.agenda td { padding-block: 0.35rem; }
 .agenda thead th { text-align: left; }
-.agenda .time { width: 7rem; }
+.agenda p, .agenda .date .number { display: inline; }
+.agenda .date { width: 6rem; text-align: left; }
+.agenda .date .label { display: inline-block; width: 2.6rem; }
+.agenda .date .number, .agenda .time .number { font-size: 1.25rem; line-height: 1; }
+.agenda .time { width: 10.5rem; padding-inline: 0.3rem; }
+.agenda b { margin-right: 0.3rem; }
 .columns { columns: 2; column-gap: 2rem; }
 .split { display: flex; align-items: flex-start; gap: 1.3rem; }
 .split > * { flex: 1; }
 .split > .diagram { flex: none; width: 42%; }
-.lineup > .diagram { width: 56%; }
-.lineup > .card { margin-top: 0; }
+.lineup > .diagram { width: 54%; }
+.lineup > .card { align-self: stretch; margin-top: 0; }
+.starters { font-size: 1.1rem; }
+.starters li { padding-block: 0.85rem; }
+.starters li + li { border-top: 1px solid var(--divider); }
 .frames { margin: 0 -0.4rem; font-size: 0; }
 .frames figure { display: inline-block; width: 33.33%; padding: 0 0.4rem 0.8rem; vertical-align: top; }
 .frames.large figure { width: 50%; }

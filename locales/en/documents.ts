@@ -13,7 +13,7 @@ export const documents = {
   fullTitle: '{{kind}}: {{title}}',
   printCredit: 'Made with Rondobook · {{date}}',
   notes: 'Notes',
-  abbreviation: '{{abbreviation}}\u00A0{{name}}',
+  abbreviation: '{{abbreviation}}:\u00A0{{name}}',
   columns: { player: 'Player', opponent: 'Opponent', score: 'Score', result: 'Result' },
   board: {
     diagram: 'Pitch diagram',
@@ -53,6 +53,8 @@ export const documents = {
   player: {
     number: 'No. {{number}}',
     evaluation: '{{evaluation}} of 5 · {{name}}',
+    evaluationScore: '{{evaluation}}/5',
+    comments: 'Coach’s comments',
     evaluations: 'Progress',
     evaluationCaption: 'The coaches’ evaluation in each report, from 1 to 5',
     seasons: 'By season',
@@ -64,6 +66,7 @@ export const documents = {
     empty: 'There are no matches or reports for this player yet.',
   },
   page: {
+    scrollHint: 'Swipe the table sideways for more.',
     download: 'Get PDF',
     downloadDated: 'PDF of {{date}}',
     snapshotNote: 'Shared with Rondobook on {{date}}. Later changes don’t appear here.',

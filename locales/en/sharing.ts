@@ -44,6 +44,7 @@ export const sharing = {
   errors: {
     tooLarge: 'This is too large for a link. Share the PDF instead.',
     uploadMissing: 'The PDF did not upload, so no link was made. Please try again.',
+    notSynced: 'This team has not synced yet. Check Sync in Settings, then try again.',
     notAllowed: 'Your role doesn’t allow sharing this.',
   },
 } as const;

@@ -32,7 +32,7 @@ export async function createShareLink(
   const workspaceId = getWorkspaceId(store);
   const document = await loadDocument(store, subject);
   // The server must know a new team to allow the link, and reads a schedule from its own records.
-  if (document.teamIds.length > 0 && store.getState().sync.pendingCount > 0) await syncNow(store);
+  if (document.teamIds.length > 0) await syncNow(store);
   const mediaId = await mediaStore.put(await printDocument(store, document));
   try {
     return await serverFunctions.call('createShareLink', {

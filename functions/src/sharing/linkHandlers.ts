@@ -18,6 +18,7 @@ import {
   readPdf,
   type StoredLink,
 } from './linkStorage';
+import { readLiveSchedule } from './readLiveSchedule';
 
 const TOKEN_BYTE_COUNT = 16;
 const MAX_HOURLY_LINK_COUNT = 60;
@@ -52,6 +53,20 @@ function assertRenderable(document: SharedDocument): void {
   }
 }
 
+/** A schedule's page is built from the server's records, so without its team the link would be dead. */
+async function assertScheduleSynced(
+  dependencies: Dependencies,
+  workspaceId: string,
+  document: SharedDocument,
+): Promise<void> {
+  const context = createTextContext(document.region);
+  if (await readLiveSchedule(dependencies, workspaceId, document, context)) return;
+  throw new AppError(
+    `None of teamIds [${document.teamIds.join(', ')}] is stored`,
+    'sharing.errors.notSynced',
+  );
+}
+
 export const createShareLink: Handler<'createShareLink'> = async (
   dependencies,
   { workspaceId, document, mediaId, lifetimeDays },
@@ -79,6 +94,7 @@ export const createShareLink: Handler<'createShareLink'> = async (
   const createdAt = clock.getTime();
   const compressedDocument = compressDocument({ ...document, createdAt });
   assertRenderable(document);
+  if (kind === 'schedule') await assertScheduleSynced(dependencies, workspaceId, document);
 
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('hex');
   const link: StoredLink = {
