@@ -8,8 +8,7 @@ import { formatScore } from '../../domain/matches/formatFigures';
 import { getEventTitle, getShortTeamName } from '../../domain/schedule/eventText';
 import type { ScheduleEntry } from '../../domain/schedule/scheduleEntries';
 import { getOutcome } from '../../domain/statistics/computeSeasonStatistics';
-import { useAppState } from '../../hooks/useAppStore';
-import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { MatchSummary } from '../../schemas/matchSummary';
 import { selectEventSessions } from '../../state/sessions/sessionSelectors';
@@ -51,12 +50,13 @@ export const EventCard = memo(function EventCard({
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatTime } = useDateFormatter();
+  const { services, dateFormatter } = useAppStore();
+  const { formatTime } = dateFormatter;
   const teamName = useAppState((state) => getShortTeamName(team, selectTeams(state)));
   const summary = useAppState((state) => state.matchSummaries.get(event.id));
   const sessionTitle = useAppState((state) => selectEventSessions(state, event.id)[0]?.title);
   const { isAllDay, isCancelled } = event;
-  const details = [match ? match.competition : sessionTitle, event.location].filter(Boolean);
+  const details = [match?.competition, event.location].filter(Boolean);
   const endText = isAllDay ? '' : formatTime(event.end);
   const timeCaption = match ? t(`common.venues.${match.homeAway}`) : endText;
   const textColor = isCancelled ? 'textSecondary' : 'textPrimary';
@@ -70,8 +70,8 @@ export const EventCard = memo(function EventCard({
             : navigation.navigate('EventDetail', { eventId: event.id })
         }
       >
-        <View style={styles.time}>
-          <AppText variant="number" color={textColor} style={styles.startTime}>
+        <View style={[styles.time, !services.region.uses24HourClock && styles.wideTime]}>
+          <AppText variant={isAllDay ? 'numberSmall' : 'number'} color={textColor} style={!isAllDay && styles.startTime}>
             {isAllDay ? t('schedule.allDay') : formatTime(event.start)}
           </AppText>
           {timeCaption !== '' && <AppText variant="secondary">{timeCaption}</AppText>}
@@ -81,7 +81,7 @@ export const EventCard = memo(function EventCard({
           <AppText
             variant="row"
             color={textColor}
-            numberOfLines={2}
+            numberOfLines={3}
             style={isCancelled && styles.cancelledTitle}
           >
             {getEventTitle(t, event, match, teamName)}
@@ -90,6 +90,9 @@ export const EventCard = memo(function EventCard({
             <AppText variant="secondaryStrong" color="dangerText">
               {t('schedule.cancelled')}
             </AppText>
+          )}
+          {!isCancelled && sessionTitle !== undefined && (
+            <AppText variant="secondaryStrong" numberOfLines={1}>{sessionTitle}</AppText>
           )}
           {!isCancelled && details.length > 0 && (
             <AppText variant="secondary" numberOfLines={2}>
@@ -118,7 +121,8 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  time: { minWidth: 52, alignItems: 'center' },
+  time: { minWidth: 54, alignItems: 'center' },
+  wideTime: { minWidth: 80 },
   startTime: { fontSize: 25, lineHeight: 29 },
   bar: { width: 3, alignSelf: 'stretch', minHeight: 40, borderRadius: 2 },
   match: { backgroundColor: colors.primary },

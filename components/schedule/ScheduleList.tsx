@@ -18,8 +18,8 @@ import { DayHeading } from './DayHeading';
 import { EventCard } from './EventCard';
 
 const PERIODS: readonly SchedulePeriod[] = ['upcoming', 'past'];
-/** A match further ahead than this has a compact card. */
-const MATCH_ACTION_DAY_COUNT = 7;
+/** Counted from today. A later match has a compact card, so a scorer sees only today's Scorebook. */
+const MATCH_ACTION_DAY_COUNTS = { staff: 7, scorer: 1 };
 
 type ScheduleListProps = {
   /** Null lists every team. */
@@ -45,7 +45,8 @@ export function ScheduleList({
     () => filterEntriesInPeriod(allEntries, period, today),
     [allEntries, period, today],
   );
-  const matchActionEnd = addDays(toLocalDate(today), MATCH_ACTION_DAY_COUNT + 1).getTime();
+  const matchActionDayCount = MATCH_ACTION_DAY_COUNTS[onAddEvent ? 'staff' : 'scorer'];
+  const matchActionEnd = addDays(toLocalDate(today), matchActionDayCount).getTime();
 
   const toolbar = allEntries.length > 0 && (
     <View style={styles.toolbar}>

@@ -2,6 +2,10 @@ import type { TFunction } from 'i18next';
 
 import type { Match, ScheduleEvent, Team } from '../../schemas/collections';
 import type { DateFormatter } from '../dates/createDateFormatter';
+import { shortenText } from '../text/shortenText';
+
+/** Leaves room for the opponent in a card's title. */
+const MAX_SHORT_NAME_LENGTH = 24;
 
 /** Returns "U16 vs Oak Park", "U16 at Oak Park", "U16 training" or "U16 · Fitness test". */
 export function getEventTitle(
@@ -32,5 +36,5 @@ export function formatEventTimes(
 export function getShortTeamName(team: Team, teams: readonly Team[]): string {
   const { id, name, ageGroup } = team;
   const isShared = teams.some((other) => other.id !== id && other.ageGroup === ageGroup);
-  return ageGroup !== '' && name.includes(ageGroup) && !isShared ? ageGroup : name;
+  return ageGroup !== '' && name.includes(ageGroup) && !isShared ? ageGroup : shortenText(name, MAX_SHORT_NAME_LENGTH);
 }

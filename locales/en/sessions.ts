@@ -59,6 +59,7 @@ export const sessions = {
     chooseTactic: 'Choose a tactic',
     changeTactic: 'Change tactic',
     removeTactic: 'Use no tactic',
+    viewTactic: 'View {{name}}',
     remove: 'Remove block',
     removed: 'Block removed',
   },
@@ -88,6 +89,7 @@ export const sessions = {
     next: 'Next: {{title}}',
     finish: 'Finish session',
     finished: 'Session finished',
+    setUpNext: 'Set up next: {{name}}',
     tacticNotes: 'About this drill',
   },
 } as const;

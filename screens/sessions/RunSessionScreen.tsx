@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/ui/Button';
 import { LoadingState } from '../../components/ui/EmptyState';
@@ -32,6 +32,8 @@ function SessionRunner({ session }: { readonly session: Session }): ReactElement
   const navigation = useNavigation();
   const store = useAppStore();
   const { run, changeRun, openBlock } = useSessionRun(session);
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const { blocks } = session;
   const blockIndex = blocks.findIndex(({ id }) => id === run?.blockId);
   const block = blocks[blockIndex];
@@ -52,7 +54,7 @@ function SessionRunner({ session }: { readonly session: Session }): ReactElement
     showToast({ message: t('sessions.run.finished') });
   };
 
-  const footer = (
+  const controls = (
     <>
       <CountdownPanel run={run} blockMinutes={block.minutes} onChange={changeRun} />
       <View style={styles.navigation}>
@@ -85,7 +87,7 @@ function SessionRunner({ session }: { readonly session: Session }): ReactElement
   return (
     <ScreenLayout
       isScrollable={false}
-      footer={footer}
+      isFullWidth={isLandscape}
       header={
         <BackHeader
           title={session.title}
@@ -106,7 +108,10 @@ function SessionRunner({ session }: { readonly session: Session }): ReactElement
           />
         ))}
       </View>
-      <RunningBlock key={block.id} block={block} />
+      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
+        <RunningBlock key={block.id} block={block} nextTactic={nextTactic} />
+        <View style={[styles.controls, isLandscape && styles.landscapeControls]}>{controls}</View>
+      </View>
     </ScreenLayout>
   );
 }
@@ -126,6 +131,10 @@ const useStyles = createStylesHook((colors) => ({
   segment: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.divider },
   finishedSegment: { backgroundColor: colors.chartStrong },
   currentSegment: { backgroundColor: colors.primary },
+  body: { flex: 1 },
+  landscapeBody: { flexDirection: 'row' },
+  controls: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },
+  landscapeControls: { width: 340, justifyContent: 'flex-end', paddingLeft: 0 },
   navigation: { flexDirection: 'row', gap: SPACING.sm },
   previous: { width: 54, height: 54, borderRadius: RADIUS.button, borderColor: colors.outline },
   next: { flex: 1 },

@@ -27,16 +27,10 @@ import { SessionNotice } from './components/SessionNotice';
 type SessionProps = { readonly session: Session };
 
 function ReadOnlyBlocks({ session }: SessionProps): ReactElement | null {
-  const navigation = useNavigation();
   if (session.blocks.length === 0) return null;
   return (
     <RowGroup>
-      {computeBlockTimes(session.blocks).map((block) => {
-        const { id, tacticId } = block;
-        const openTactic =
-          tacticId === null ? undefined : () => navigation.navigate('TacticPreview', { tacticId });
-        return <BlockRow key={id} block={block} onPress={openTactic} />;
-      })}
+      {computeBlockTimes(session.blocks).map((block) => <BlockRow key={block.id} block={block} />)}
     </RowGroup>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,19 +20,33 @@ type BlockRowProps = {
 
 export function BlockRow({ block, handle, onPress }: BlockRowProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const tactic = useTactic(block.tacticId);
   const isTacticMissing = block.tacticId !== null && !tactic;
   const Container = onPress ? Touchable : View;
+  const thumbnail = (
+    <BlockThumbnail
+      tactic={tactic}
+      icon={isTacticMissing ? 'alert-circle-outline' : 'timer-outline'}
+      width={92}
+      height={block.tacticId === null ? 48 : 68}
+    />
+  );
   return (
     <View style={styles.row}>
+      {tactic ? (
+        <Touchable
+          accessibilityLabel={t('sessions.block.viewTactic', { name: tactic.name })}
+          style={styles.thumbnail}
+          onPress={() => navigation.navigate('TacticPreview', { tacticId: tactic.id })}
+        >
+          {thumbnail}
+        </Touchable>
+      ) : (
+        <View style={styles.thumbnail}>{thumbnail}</View>
+      )}
       <Container style={[styles.content, !handle && styles.lastContent]} onPress={onPress}>
-        <BlockThumbnail
-          tactic={tactic}
-          icon={isTacticMissing ? 'alert-circle-outline' : 'timer-outline'}
-          width={92}
-          height={block.tacticId === null ? 48 : 68}
-        />
-        <View style={styles.text}>
+
           <AppText variant="label" style={styles.times}>
             {t('sessions.planner.blockTimes', {
               start: block.startMinute,
@@ -52,7 +67,6 @@ export function BlockRow({ block, handle, onPress }: BlockRowProps): ReactElemen
               {block.notes}
             </AppText>
           )}
-        </View>
       </Container>
       {handle}
     </View>
@@ -61,15 +75,8 @@ export function BlockRow({ block, handle, onPress }: BlockRowProps): ReactElemen
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingLeft: SPACING.md,
-    paddingVertical: 10,
-  },
+  thumbnail: { justifyContent: 'center', paddingHorizontal: SPACING.md, paddingVertical: 10 },
+  content: { flex: 1, justifyContent: 'center', gap: 1, paddingVertical: 10 },
   lastContent: { paddingRight: SPACING.md },
-  text: { flex: 1, gap: 1 },
   times: { letterSpacing: 0.5 },
 });
