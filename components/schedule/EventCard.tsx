@@ -4,40 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
-import { formatScore } from '../../domain/matches/formatFigures';
 import { getEventTitle, getShortTeamName } from '../../domain/schedule/eventText';
 import type { ScheduleEntry } from '../../domain/schedule/scheduleEntries';
-import { getOutcome } from '../../domain/statistics/computeSeasonStatistics';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import { createStylesHook } from '../../hooks/useTheme';
-import type { MatchSummary } from '../../schemas/matchSummary';
 import { selectEventSessions } from '../../state/sessions/sessionSelectors';
 import { selectTeams } from '../../state/teams/teamSelectors';
-import { OUTCOME_TONES } from '../statistics/outcomeTones';
 import { AppText } from '../ui/AppText';
-import { TONE_COLORS } from '../ui/tones';
 import { Touchable } from '../ui/Touchable';
 import { MatchActions } from './MatchActions';
-
-function MatchScore({ summary }: { readonly summary: MatchSummary }): ReactElement {
-  const { t } = useTranslation();
-  const { status } = summary;
-  const outcome = getOutcome(summary);
-  return (
-    <View>
-      <AppText variant="number" isCentered>
-        {formatScore({ ...summary, shootout: null }, t)}
-      </AppText>
-      <AppText
-        variant="secondaryStrong"
-        isCentered
-        color={status === 'live' ? 'accentText' : TONE_COLORS[OUTCOME_TONES[outcome]].text}
-      >
-        {t(status === 'live' ? 'schedule.card.live' : `statistics.outcomes.${outcome}`)}
-      </AppText>
-    </View>
-  );
-}
+import { MatchScore } from './MatchScore';
 
 type EventCardProps = ScheduleEntry & { readonly hasMatchActions: boolean };
 
@@ -53,7 +29,6 @@ export const EventCard = memo(function EventCard({
   const { services, dateFormatter } = useAppStore();
   const { formatTime } = dateFormatter;
   const teamName = useAppState((state) => getShortTeamName(team, selectTeams(state)));
-  const summary = useAppState((state) => state.matchSummaries.get(event.id));
   const sessionTitle = useAppState((state) => selectEventSessions(state, event.id)[0]?.title);
   const { isAllDay, isCancelled } = event;
   const details = [match?.competition, event.location].filter(Boolean);
@@ -71,7 +46,11 @@ export const EventCard = memo(function EventCard({
         }
       >
         <View style={[styles.time, !services.region.uses24HourClock && styles.wideTime]}>
-          <AppText variant={isAllDay ? 'numberSmall' : 'number'} color={textColor} style={!isAllDay && styles.startTime}>
+          <AppText
+            variant={isAllDay ? 'numberSmall' : 'number'}
+            color={textColor}
+            style={!isAllDay && styles.startTime}
+          >
             {isAllDay ? t('schedule.allDay') : formatTime(event.start)}
           </AppText>
           {timeCaption !== '' && <AppText variant="secondary">{timeCaption}</AppText>}
@@ -92,7 +71,9 @@ export const EventCard = memo(function EventCard({
             </AppText>
           )}
           {!isCancelled && sessionTitle !== undefined && (
-            <AppText variant="secondaryStrong" numberOfLines={1}>{sessionTitle}</AppText>
+            <AppText variant="secondaryStrong" numberOfLines={1}>
+              {sessionTitle}
+            </AppText>
           )}
           {!isCancelled && details.length > 0 && (
             <AppText variant="secondary" numberOfLines={2}>
@@ -100,7 +81,7 @@ export const EventCard = memo(function EventCard({
             </AppText>
           )}
         </View>
-        {summary && summary.status !== 'scheduled' && <MatchScore summary={summary} />}
+        {match && <MatchScore matchId={match.id} />}
       </Touchable>
       {match && hasMatchActions && !isCancelled && <MatchActions match={match} />}
     </View>

@@ -35,7 +35,7 @@ export function FormSheet<Values extends FieldValues>({
   return (
     <BottomSheet
       title={title}
-      onClose={requestClose}
+      onClose={() => void requestClose()}
       footer={<Button label={t('common.actions.done')} onPress={submitForm} />}
     >
       {children}

@@ -24,6 +24,11 @@ const OPPONENTS = [
   'Harbour Lights',
   'Oak Park',
 ];
+/** Starters first: the goalkeeper, then each line from left to right. */
+const SQUAD_NUMBERS = {
+  u16: [1, 3, 5, 4, 2, 8, 6, 10, 11, 9, 7, 12, 13, 14, 15, 16],
+  u10: [1, 3, 2, 5, 4, 6, 7, 8, 9, 10],
+};
 const FIRST_WEEK_OFFSET = -14;
 const LAST_WEEK_OFFSET = 5;
 
@@ -53,7 +58,7 @@ function createFixture(
     milliseconds: 0,
   });
   const isHome = weekIndex % 2 === 1;
-  const squad = range(1, isU16 ? 17 : 11).map((number) => `${prefix}-${number}`);
+  const squad = SQUAD_NUMBERS[prefix].map((number) => `${prefix}-${number}`);
   const hasLineup = weekOffset <= 0;
   transaction.create(
     'events',

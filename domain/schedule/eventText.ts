@@ -36,5 +36,7 @@ export function formatEventTimes(
 export function getShortTeamName(team: Team, teams: readonly Team[]): string {
   const { id, name, ageGroup } = team;
   const isShared = teams.some((other) => other.id !== id && other.ageGroup === ageGroup);
-  return ageGroup !== '' && name.includes(ageGroup) && !isShared ? ageGroup : shortenText(name, MAX_SHORT_NAME_LENGTH);
+  return ageGroup !== '' && name.includes(ageGroup) && !isShared
+    ? ageGroup
+    : shortenText(name, MAX_SHORT_NAME_LENGTH);
 }

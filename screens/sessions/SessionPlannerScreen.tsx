@@ -30,7 +30,9 @@ function ReadOnlyBlocks({ session }: SessionProps): ReactElement | null {
   if (session.blocks.length === 0) return null;
   return (
     <RowGroup>
-      {computeBlockTimes(session.blocks).map((block) => <BlockRow key={block.id} block={block} />)}
+      {computeBlockTimes(session.blocks).map((block) => (
+        <BlockRow key={block.id} block={block} />
+      ))}
     </RowGroup>
   );
 }

@@ -46,27 +46,26 @@ export function BlockRow({ block, handle, onPress }: BlockRowProps): ReactElemen
         <View style={styles.thumbnail}>{thumbnail}</View>
       )}
       <Container style={[styles.content, !handle && styles.lastContent]} onPress={onPress}>
-
-          <AppText variant="label" style={styles.times}>
-            {t('sessions.planner.blockTimes', {
-              start: block.startMinute,
-              end: block.endMinute,
-              count: block.minutes,
-            })}
+        <AppText variant="label" style={styles.times}>
+          {t('sessions.planner.blockTimes', {
+            start: block.startMinute,
+            end: block.endMinute,
+            count: block.minutes,
+          })}
+        </AppText>
+        <AppText variant="row" numberOfLines={2}>
+          {getBlockTitle(block, tactic)}
+        </AppText>
+        {isTacticMissing && (
+          <AppText variant="secondaryStrong" color="warningText">
+            {t('sessions.planner.missingTactic')}
           </AppText>
-          <AppText variant="row" numberOfLines={2}>
-            {getBlockTitle(block, tactic)}
+        )}
+        {block.notes !== '' && (
+          <AppText variant="secondary" numberOfLines={handle ? 3 : undefined}>
+            {block.notes}
           </AppText>
-          {isTacticMissing && (
-            <AppText variant="secondaryStrong" color="warningText">
-              {t('sessions.planner.missingTactic')}
-            </AppText>
-          )}
-          {block.notes !== '' && (
-            <AppText variant="secondary" numberOfLines={handle ? 3 : undefined}>
-              {block.notes}
-            </AppText>
-          )}
+        )}
       </Container>
       {handle}
     </View>

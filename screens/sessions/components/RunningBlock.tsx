@@ -49,11 +49,15 @@ export function RunningBlock({ block, nextTactic }: RunningBlockProps): ReactEle
       {tactic && boardSize.width > 0 && <BoardPlayer tactic={tactic} {...boardSize} />}
       {!tactic && nextTactic && boardSize.width > 0 && (
         <View style={styles.preview}>
-          <AppText variant="label">{t('sessions.run.setUpNext', { name: nextTactic.name })}</AppText>
+          <AppText variant="label">
+            {t('sessions.run.setUpNext', { name: nextTactic.name })}
+          </AppText>
           <BoardThumbnail tactic={nextTactic} isCropped={false} {...boardSize} />
         </View>
       )}
-      {!tactic && !nextTactic && <EmptyState title={t('common.minutes', { count: block.minutes })} />}
+      {!tactic && !nextTactic && (
+        <EmptyState title={t('common.minutes', { count: block.minutes })} />
+      )}
       {!!tactic?.notes && (
         <View style={styles.text}>
           <AppText variant="label">{t('sessions.run.tacticNotes')}</AppText>
