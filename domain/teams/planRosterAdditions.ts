@@ -6,12 +6,16 @@ import { includesContact } from './contacts';
 import { getFullName } from './playerNames';
 
 export type PlayerProfile = PlayerValues & { readonly contacts: readonly ContactValues[] };
-export type StoredProfile = PlayerProfile & { readonly id: string };
+export type StoredProfile = PlayerProfile & {
+  readonly id: string;
+  readonly archivedAt: number | null;
+};
 
 export type RosterAddition<Profile> = {
   readonly profile: Profile;
   /** The team's player who is the same person, or null for a new player. */
   readonly playerId: string | null;
+  readonly isArchived: boolean;
   /** For an existing player, the values that were blank. No stored value is overwritten. */
   readonly changes: Partial<PlayerValues>;
   readonly newContacts: readonly ContactValues[];
@@ -63,10 +67,18 @@ export function planRosterAdditions<Profile extends PlayerProfile>(
   const pairs = pairProfiles(profiles, storedProfiles);
   return profiles.map((profile) => {
     const stored = pairs.get(profile);
-    if (!stored) return { profile, playerId: null, changes: {}, newContacts: profile.contacts };
+    if (!stored)
+      return {
+        profile,
+        playerId: null,
+        isArchived: false,
+        changes: {},
+        newContacts: profile.contacts,
+      };
     return {
       profile,
       playerId: stored.id,
+      isArchived: stored.archivedAt !== null,
       changes: pickMissingValues(stored, profile),
       newContacts: profile.contacts.filter((contact) => !includesContact(stored.contacts, contact)),
     };
@@ -75,9 +87,11 @@ export function planRosterAdditions<Profile extends PlayerProfile>(
 
 export function getAdditionKind({
   playerId,
+  isArchived,
   changes,
   newContacts,
-}: RosterAddition<unknown>): 'new' | 'updated' | 'unchanged' {
+}: RosterAddition<unknown>): 'new' | 'restored' | 'updated' | 'unchanged' {
   if (playerId === null) return 'new';
+  if (isArchived) return 'restored';
   return Object.keys(changes).length + newContacts.length > 0 ? 'updated' : 'unchanged';
 }

@@ -31,6 +31,7 @@ export const rosterImport = {
   dateHint: 'The other birth dates are read the same way.',
   players: 'Players',
   kinds: {
+    restored: 'Archived. Comes back to the roster.',
     updated: 'Already in the team. Missing details are added.',
     unchanged: 'Already in the team',
   },

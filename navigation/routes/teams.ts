@@ -10,10 +10,11 @@ import type { ScreenMap } from '../ScreenMap';
 
 export type TeamsRoutes = {
   TeamDetail: { teamId: string };
-  TeamForm: { teamId?: string } | undefined;
+  /** With copySourceTeamId, a new team becomes the target of that team's PlayerSelection. */
+  TeamForm: { teamId?: string; copySourceTeamId?: string } | undefined;
   PlayerDetail: { playerId: string };
   PlayerForm: { teamId: string; playerId?: string };
-  PlayerSelection: { teamId: string; purpose: 'copy' | 'archive' };
+  PlayerSelection: { teamId: string; purpose: 'copy' | 'archive'; targetTeamId?: string };
   ContactForm: { playerId: string; contactId?: string };
   PlayerReport: { playerId: string; reportId?: string };
   RosterImport: { teamId: string };

@@ -14,6 +14,7 @@ import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { SPACING } from '../../constants/theme';
 import type { ReportSortKey } from '../../domain/reports/sortReports';
+import { getFullName } from '../../domain/teams/playerNames';
 import { useAppState } from '../../hooks/useAppStore';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { selectManagedPlayer, selectManagedTeam } from '../../state/teams/playerSelectors';
@@ -27,6 +28,8 @@ import { ReportRow } from './components/ReportRow';
 import { ReportToolbar } from './components/ReportToolbar';
 
 const SECTIONS = ['reports', 'stats'] as const;
+/** Past this scroll offset, the header shows the name in place of the large title. */
+const NAME_BOTTOM_OFFSET = 56;
 
 export function PlayerDetailScreen({ route }: ScreenProps<'PlayerDetail'>): ReactElement {
   const { playerId } = route.params;
@@ -35,6 +38,7 @@ export function PlayerDetailScreen({ route }: ScreenProps<'PlayerDetail'>): Reac
   const { t } = useTranslation();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('reports');
   const [sortKey, setSortKey] = useState<ReportSortKey>('date');
+  const [isNameHidden, setIsNameHidden] = useState(false);
   const player = useAppState((state) => selectManagedPlayer(state, playerId));
   const team = useAppState((state) => selectManagedTeam(state, player?.teamId));
   const reports = useAppState((state) => selectSortedPlayerReports(state, playerId, sortKey));
@@ -59,7 +63,12 @@ export function PlayerDetailScreen({ route }: ScreenProps<'PlayerDetail'>): Reac
   return (
     <ScreenLayout
       isScrollable={false}
-      header={<BackHeader actions={<PlayerActions player={player} />} />}
+      header={
+        <BackHeader
+          title={isNameHidden ? getFullName(player) : undefined}
+          actions={<PlayerActions player={player} />}
+        />
+      }
       footer={
         <Button
           icon="add"
@@ -71,12 +80,16 @@ export function PlayerDetailScreen({ route }: ScreenProps<'PlayerDetail'>): Reac
       <FlashList
         {...SORTED_LIST_PROPS}
         data={section === 'reports' ? reports : []}
-        keyExtractor={({ report }) => report.id}
+        // Keys by index keep the views in sort order, which screen readers follow.
+        keyExtractor={(_item, index) => String(index)}
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === reports.length - 1}>
             <ReportRow report={item.report} />
           </CardSegment>
         )}
+        onScroll={({ nativeEvent }) =>
+          setIsNameHidden(nativeEvent.contentOffset.y > NAME_BOTTOM_OFFSET)
+        }
         refreshControl={refreshControl}
         ListHeaderComponent={
           <View style={styles.header}>

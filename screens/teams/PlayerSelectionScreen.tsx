@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { xor } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
@@ -29,19 +29,18 @@ import { describeAdditions } from './teamText';
 
 /** Copies the chosen players to another team, or archives them. */
 export function PlayerSelectionScreen({ route }: ScreenProps<'PlayerSelection'>): ReactElement {
-  const { teamId, purpose } = route.params;
+  const { teamId, purpose, targetTeamId } = route.params;
   const store = useAppStore();
   const navigation = useNavigation();
   const runAction = useRunAction();
   const archivePlayers = useArchivePlayers(teamId);
-  const openTeamForm = useOpenTeamForm();
+  const openTeamForm = useOpenTeamForm(teamId);
   const { t } = useTranslation();
   const team = useAppState((state) => selectManagedTeam(state, teamId));
   const roster = useAppState((state) => selectRoster(state, teamId));
   const otherTeams = useAppState(selectTeams).filter(({ id }) => id !== teamId);
   const rosterIds = roster.map((player) => player.id);
   const [selectedIds, setSelectedIds] = useState(purpose === 'copy' ? rosterIds : []);
-  const [chosenTeamId, setChosenTeamId] = useState<string | null>(null);
   if (!team) return <MissingRecordScreen />;
 
   const header = <BackHeader title={t(`teams.${purpose}.title`)} subtitle={team.name} />;
@@ -56,7 +55,6 @@ export function PlayerSelectionScreen({ route }: ScreenProps<'PlayerSelection'>)
       </ScreenLayout>
     );
 
-  const targetTeamId = chosenTeamId ?? (otherTeams.length === 1 ? otherTeams[0]?.id : undefined);
   const isAllSelected = selectedIds.length >= roster.length;
   const copySelection = (): Promise<boolean> =>
     runAction(() => {
@@ -96,12 +94,19 @@ export function PlayerSelectionScreen({ route }: ScreenProps<'PlayerSelection'>)
         ListHeaderComponent={
           <View style={styles.header}>
             {purpose === 'copy' ? (
-              <SelectField
+              <SelectField<string | null>
                 label={t('teams.copy.target')}
                 hint={t('teams.copy.hint')}
-                options={otherTeams.map(({ id, name }) => ({ value: id, label: name }))}
+                options={[
+                  ...otherTeams.map(({ id, name }) => ({ value: id, label: name })),
+                  { value: null, label: t('teams.copy.newTarget') },
+                ]}
                 value={targetTeamId ?? ''}
-                onChange={setChosenTeamId}
+                onChange={(id) =>
+                  id === null
+                    ? openTeamForm()
+                    : navigation.dispatch(CommonActions.setParams({ targetTeamId: id }))
+                }
               />
             ) : (
               <Notice icon="archive-outline" message={t('teams.archive.hint')} />

@@ -34,7 +34,12 @@ const NEW_TEAM: TeamValues = {
   periodMinutes: 45,
 };
 
-function TeamForm({ team }: { readonly team: Team | undefined }): ReactElement {
+type TeamFormProps = {
+  readonly team: Team | undefined;
+  readonly copySourceTeamId: string | undefined;
+};
+
+function TeamForm({ team, copySourceTeamId }: TeamFormProps): ReactElement {
   const store = useAppStore();
   const navigation = useNavigation();
   const { t } = useTranslation();
@@ -54,6 +59,14 @@ function TeamForm({ team }: { readonly team: Team | undefined }): ReactElement {
       : createTeam(store, values);
     allowExit();
     if (team) navigation.goBack();
+    else if (copySourceTeamId)
+      navigation.dispatch(
+        StackActions.popTo('PlayerSelection', {
+          teamId: copySourceTeamId,
+          purpose: 'copy',
+          targetTeamId: id,
+        }),
+      );
     else navigation.dispatch(StackActions.replace('TeamDetail', { teamId: id }));
   });
   return (
@@ -116,7 +129,11 @@ function TeamForm({ team }: { readonly team: Team | undefined }): ReactElement {
 }
 
 export function TeamFormScreen({ route }: ScreenProps<'TeamForm'>): ReactElement {
-  const teamId = route.params?.teamId;
+  const { teamId, copySourceTeamId } = route.params ?? {};
   const team = useAppState((state) => selectManagedTeam(state, teamId));
-  return teamId !== undefined && !team ? <MissingRecordScreen /> : <TeamForm team={team} />;
+  return teamId !== undefined && !team ? (
+    <MissingRecordScreen />
+  ) : (
+    <TeamForm team={team} copySourceTeamId={copySourceTeamId} />
+  );
 }

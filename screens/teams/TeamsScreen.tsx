@@ -10,6 +10,7 @@ import { LIST_CONTENT_STYLE, ScreenLayout } from '../../components/ui/ScreenLayo
 import { useAppState } from '../../hooks/useAppStore';
 import { useSyncLabel } from '../../hooks/useSyncLabel';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
+import { useToday } from '../../hooks/useToday';
 import { selectActor, selectMembership } from '../../state/account/accountSelectors';
 import { selectTeamSummaries } from '../../state/teams/teamSelectors';
 import { TeamCard } from './components/TeamCard';
@@ -21,6 +22,7 @@ export function TeamsScreen(): ReactElement {
   const summaries = useAppState(selectTeamSummaries);
   const workspaceName = useAppState((state) => selectMembership(state)?.workspace.name ?? null);
   const isAdmin = useAppState((state) => selectActor(state).role === 'admin');
+  const today = useToday();
   const syncLabel = useSyncLabel();
   const refreshControl = useSyncRefresh();
   const openTeamForm = useOpenTeamForm();
@@ -62,7 +64,7 @@ export function TeamsScreen(): ReactElement {
       <FlashList
         data={summaries}
         keyExtractor={({ team }) => team.id}
-        renderItem={({ item }) => <TeamCard {...item} />}
+        renderItem={({ item }) => <TeamCard {...item} today={today} />}
         refreshControl={refreshControl}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={LIST_CONTENT_STYLE}

@@ -42,7 +42,7 @@ function stageNewPlayer(
 function stagePlayerChanges(
   transaction: RecordTransaction,
   playerId: string,
-  { birthDate, ...changes }: Partial<PlayerValues>,
+  { birthDate, ...changes }: Partial<PlayerValues & Pick<Player, 'archivedAt'>>,
 ): Player {
   const player = transaction.update('players', playerId, changes);
   if (birthDate !== undefined)
@@ -102,7 +102,7 @@ export function deletePlayer(store: AppStore, player: Player): void {
 
 export type AdditionCounts = { readonly newCount: number; readonly updatedCount: number };
 
-/** Adds the profiles that the team lacks, and fills in what its existing players lack. */
+/** Adds new players, brings back archived ones, and fills in what existing ones lack. */
 export function addPlayerProfiles(
   store: AppStore,
   teamId: string,
@@ -110,14 +110,14 @@ export function addPlayerProfiles(
 ): AdditionCounts {
   const additions = planRosterAdditions(profiles, selectPlayerProfiles(store.getState(), teamId));
   const kinds = additions.map(getAdditionKind);
-  const newCount = kinds.filter((kind) => kind === 'new').length;
+  const newCount = kinds.filter((kind) => kind === 'new' || kind === 'restored').length;
   assertRosterCapacity(store, teamId, newCount);
   writeRecords(store, (transaction) => {
     for (const { profile, playerId, changes, newContacts } of additions) {
       const player =
         playerId === null
           ? stageNewPlayer(transaction, teamId, profile)
-          : stagePlayerChanges(transaction, playerId, changes);
+          : stagePlayerChanges(transaction, playerId, { ...changes, archivedAt: null });
       for (const contact of newContacts)
         transaction.create('contacts', {
           ...contact,

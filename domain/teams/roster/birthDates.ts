@@ -66,8 +66,14 @@ export function isAmbiguousDate({ dayFirst, monthFirst }: DateReadings): boolean
 
 /** Returns the order that dates such as 25/03/2012 prove, or null for no or conflicting evidence. */
 export function inferDateOrder(readings: readonly DateReadings[]): DateOrder | null {
-  const hasDayFirst = readings.some(({ dayFirst, monthFirst }) => dayFirst && !monthFirst);
-  const hasMonthFirst = readings.some(({ dayFirst, monthFirst }) => monthFirst && !dayFirst);
+  const provesOrder = (date: string | null, otherDate: string | null): boolean =>
+    date !== null && otherDate === null && Number(date.slice(8)) > MONTH_PREFIXES.length;
+  const hasDayFirst = readings.some(({ dayFirst, monthFirst }) =>
+    provesOrder(dayFirst, monthFirst),
+  );
+  const hasMonthFirst = readings.some(({ dayFirst, monthFirst }) =>
+    provesOrder(monthFirst, dayFirst),
+  );
   if (hasDayFirst === hasMonthFirst) return null;
   return hasDayFirst ? 'dayFirst' : 'monthFirst';
 }

@@ -42,7 +42,7 @@ export function InviteButton({ contact }: { readonly contact: Contact }): ReactE
       accessibilityHint={t('teams.invite.hint', { name })}
       disabled={!canInviteContact(contact)}
       isLoading={isRunning}
-      onPress={sendInvite}
+      onPress={() => void sendInvite()}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Badge } from '../../../components/ui/Badge';
@@ -9,13 +9,22 @@ import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { Touchable } from '../../../components/ui/Touchable';
 import { SPACING } from '../../../constants/theme';
+import { useAppState } from '../../../hooks/useAppStore';
+import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import { createStylesHook } from '../../../hooks/useTheme';
+import { selectNextMatches } from '../../../state/teams/selectNextMatches';
 import type { TeamSummary } from '../../../state/teams/teamSelectors';
 import { describeTeam } from '../teamText';
 import { KitShirt } from './KitShirt';
 
-export function TeamCard({ team, playerCount }: TeamSummary): ReactElement {
+type TeamCardProps = TeamSummary & { readonly today: string };
+
+export function TeamCard({ team, playerCount, today }: TeamCardProps): ReactElement {
+  const styles = useStyles();
   const navigation = useNavigation();
   const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const nextMatch = useAppState((state) => selectNextMatches(state, today).get(team.id));
   const description = describeTeam(team);
   return (
     <Touchable
@@ -41,14 +50,37 @@ export function TeamCard({ team, playerCount }: TeamSummary): ReactElement {
           <Badge label={t('teams.playerCount', { count: playerCount })} />
           <Badge label={t('teams.format.summary', team)} />
         </View>
+        {nextMatch?.match && (
+          <View style={styles.nextMatch}>
+            <View style={styles.text}>
+              <AppText variant="label">{t('teams.nextMatch.label')}</AppText>
+              <AppText variant="bodyStrong" numberOfLines={1}>
+                {t(`teams.nextMatch.${nextMatch.match.homeAway}`, {
+                  opponent: nextMatch.match.opponent,
+                })}
+              </AppText>
+            </View>
+            <AppText variant="numberSmall">
+              {formatDate(nextMatch.event.start, 'weekdayDayMonth')}
+            </AppText>
+          </View>
+        )}
       </Card>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   container: { marginBottom: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1, gap: 2 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-});
+  nextMatch: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

@@ -48,7 +48,8 @@ export function TeamReportList({ team }: { readonly team: Team }): ReactElement 
           <FlashList
             {...SORTED_LIST_PROPS}
             data={reports}
-            keyExtractor={({ report }) => report.id}
+            // Keys by index keep the views in sort order, which screen readers follow.
+            keyExtractor={(_item, index) => String(index)}
             renderItem={({ item, index }) => (
               <CardSegment isFirst={index === 0} isLast={index === reports.length - 1}>
                 <ReportRow {...item} />

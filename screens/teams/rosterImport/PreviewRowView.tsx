@@ -50,7 +50,7 @@ function AdditionRow({
     <SelectablePlayerRow
       player={profile}
       kitColor={kitColor}
-      subtitle={kind === 'new' ? lines.filter(Boolean).join('\n') : t('rosterImport.kinds.updated')}
+      subtitle={kind === 'new' ? lines.filter(Boolean).join('\n') : t(`rosterImport.kinds.${kind}`)}
       isSelected={isSelected}
       onPress={onToggle}
     />
