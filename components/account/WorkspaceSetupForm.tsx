@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useRunAction';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { displayNameSchema, inviteCodeSchema, workspaceSchema } from '../../schemas/account';
 import { selectMembership } from '../../state/account/accountSelectors';
@@ -53,13 +54,15 @@ export function WorkspaceSetupForm({ header, children }: WorkspaceSetupFormProps
   const [needsName] = useState(knownName === undefined);
   // Constant across retries, so that a lost reply cannot create a second workspace.
   const [workspaceId] = useState(() => store.services.generateId());
-  const { control, handleSubmit, setValue } = useValidatedForm(formSchema, {
+  const { control, handleSubmit, setValue, formState } = useValidatedForm(formSchema, {
     choice: needsName ? 'personal' : 'join',
     displayName: knownName ?? '',
     name: '',
     code: '',
   });
   const choice = useWatch({ control, name: 'choice' }) as Choice;
+  const { dirtyFields } = formState;
+  const { allowExit } = useUnsavedChangesGuard(Boolean(dirtyFields.name || dirtyFields.code));
 
   const submit = handleSubmit(({ choice: kind, displayName, name, code }) =>
     runAction(async () => {
@@ -76,6 +79,7 @@ export function WorkspaceSetupForm({ header, children }: WorkspaceSetupFormProps
           displayName,
           name: kind === 'club' ? name : personalName,
         });
+      allowExit();
       // Any other outcome replaces the whole stack.
       if (!wasRevoked && openWorkspace && store.getState().openWorkspace === openWorkspace)
         navigation.goBack();

@@ -1,5 +1,4 @@
 export const settings = {
-  sessionExpired: 'Your sign-in has expired. Your work is safe on this phone.',
   switchWorkspace: 'Switch workspace',
   members: {
     club: 'Club and members',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { accountEmailSchema, displayNameSchema, signInCodeSchema } from '../account';
+import { userIdSchema } from '../primitives';
 
 const emptySchema = z.object({});
 
@@ -11,5 +12,6 @@ export const accountContracts = {
     output: z.object({ customToken: z.string(), wasPasswordRemoved: z.boolean() }),
   },
   updateDisplayName: { input: z.object({ displayName: displayNameSchema }), output: emptySchema },
-  deleteUserAccount: { input: emptySchema, output: emptySchema },
+  /** userId is the account on screen. It must be the session's, or nothing is deleted. */
+  deleteUserAccount: { input: z.object({ userId: userIdSchema }), output: emptySchema },
 };

@@ -72,7 +72,7 @@ export function RemovedScreen(): ReactElement | null {
           icon="trash-outline"
           title={t('club.removed.discard')}
           isDestructive
-          onPress={() => runAction(confirmDiscard)}
+          onPress={() => void runAction(confirmDiscard)}
         />
       </RowGroup>
     </ScreenLayout>

@@ -73,7 +73,7 @@ export function DeleteAccountScreen(): ReactElement {
           variant="danger"
           disabled={workspaces.some(({ outcome }) => outcome === 'blocked')}
           isLoading={isRunning}
-          onPress={confirmDeletion}
+          onPress={() => void confirmDeletion()}
         />
       }
     >

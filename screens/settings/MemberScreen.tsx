@@ -67,7 +67,7 @@ function MemberEditor({ member }: { readonly member: Member }): ReactElement {
                 variant="danger"
                 isCompact
                 isLoading={removal.isRunning}
-                onPress={confirmRemoval}
+                onPress={() => void confirmRemoval()}
               />
             )
           }

@@ -7,7 +7,6 @@ import { describeMembership } from '../../components/account/WorkspaceList';
 import { Badge } from '../../components/ui/Badge';
 import { RowGroup } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
-import { Notice } from '../../components/ui/Notice';
 import { TabHeader } from '../../components/ui/ScreenHeader';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
@@ -25,7 +24,6 @@ export function SettingsScreen(): ReactElement | null {
   const navigation = useNavigation();
   const user = useAppState((state) => state.account?.user);
   const membership = useAppState(selectMembership);
-  const isSessionExpired = useAppState((state) => state.sync.status === 'signInRequired');
   const isSubscribed = useAppState((state) =>
     selectIsSubscribed(state, store.services.clock.getTime()),
   );
@@ -40,17 +38,6 @@ export function SettingsScreen(): ReactElement | null {
       header={<TabHeader label={workspace.name} title={t('common.tabs.Settings')} />}
       refreshControl={refreshControl}
     >
-      {isSessionExpired && (
-        <Notice
-          tone="warning"
-          icon="lock-closed-outline"
-          message={t('settings.sessionExpired')}
-          action={{
-            label: t('auth.modes.signIn'),
-            onPress: () => navigation.navigate('Reauthenticate'),
-          }}
-        />
-      )}
       <ProfileCard user={user} />
       <RowGroup>
         <ListRow

@@ -29,7 +29,7 @@ export async function updateDisplayName(store: AppStore, displayName: string): P
 export async function deleteAccount(store: AppStore): Promise<void> {
   const { serverFunctions, storage } = store.services;
   const userId = requireAccount(store).user.id;
-  await serverFunctions.call('deleteUserAccount', {});
+  await serverFunctions.call('deleteUserAccount', { userId });
   await signOut(store);
   await removeValues(storage, getUserPrefix(userId));
 }

@@ -46,10 +46,12 @@ async function planDeletion(
 /** Checks every workspace before it deletes anything, and deletes the sign-in last, so it can be repeated. */
 export const deleteUserAccount: Handler<'deleteUserAccount'> = async (
   dependencies,
-  _input,
+  { userId },
   caller,
 ) => {
   const { auth, firestore, clock } = dependencies;
+  if (userId !== caller.userId)
+    throw new AppError(`userId ${userId} is not the caller`, 'auth.errors.signInRequired');
   if (clock.getTime() - caller.signedInAt > MAX_SESSION_AGE_MS)
     throw new AppError(
       `Session is older than ${MAX_SESSION_AGE_MS} ms`,

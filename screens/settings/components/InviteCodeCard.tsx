@@ -78,7 +78,7 @@ export function InviteCodeCard({ canRotate }: { readonly canRotate: boolean }): 
             isCompact
             isLoading={isRunning}
             style={styles.action}
-            onPress={confirmRotation}
+            onPress={() => void confirmRotation()}
           />
         )}
       </View>

@@ -31,7 +31,7 @@ export function LeaveWorkspaceButton({
       label={t('club.members.leave')}
       variant="danger"
       isLoading={isRunning}
-      onPress={confirmLeave}
+      onPress={() => void confirmLeave()}
     />
   );
 }

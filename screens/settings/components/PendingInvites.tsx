@@ -54,7 +54,7 @@ export function PendingInvites(): ReactElement | null {
                 color="textSecondary"
                 label={t('club.invite.revokeLabel', { email })}
                 disabled={isRunning}
-                onPress={() => confirmRevocation(email)}
+                onPress={() => void confirmRevocation(email)}
               />
             }
           />

@@ -27,7 +27,7 @@ export function SignOutRow(): ReactElement {
       icon="log-out-outline"
       title={t('settings.signOut.action')}
       trailing={null}
-      onPress={() => runAction(confirmSignOut)}
+      onPress={() => void runAction(confirmSignOut)}
     />
   );
 }
