@@ -12,7 +12,7 @@ import { removeDuplicate } from '../../state/scorebook/correctionActions';
 import { selectDuplicatePairs } from '../../state/scorebook/scorebookSelectors';
 import { Prompt } from './Prompt';
 
-/** Flags a goal or card that two people recorded, if the user may remove either record. */
+/** Flags a goal or card that two people recorded, if the user may write either record. */
 export function DuplicateNotice({ match }: { readonly match: Match }): ReactElement | null {
   const store = useAppStore();
   const runAction = useRunAction();
@@ -29,21 +29,23 @@ export function DuplicateNotice({ match }: { readonly match: Match }): ReactElem
     ),
   );
   if (!pair || distinctIds === undefined) return null;
+
+  const canRemove = canWriteRecord(actor, 'stats', pair.redundant);
+  const event = formatEvent(pair.original, { t, players, format: match });
+  const dismiss = {
+    label: t(canRemove ? 'scorebook.duplicate.keepBoth' : 'common.actions.close'),
+    onPress: () => setDistinctIds([...(distinctIds ?? []), pair.redundant.id]),
+  };
+  const remove = {
+    label: t('scorebook.duplicate.removeOne'),
+    onPress: () => runAction(() => removeDuplicate(store, pair)),
+  };
   return (
     <Prompt
       tone="warning"
       title={t('scorebook.duplicate.title')}
-      detail={formatEvent(pair.original, { t, players, format: match })}
-      actions={[
-        {
-          label: t('scorebook.duplicate.keepBoth'),
-          onPress: () => setDistinctIds([...(distinctIds ?? []), pair.redundant.id]),
-        },
-        {
-          label: t('scorebook.duplicate.removeOne'),
-          onPress: () => runAction(() => removeDuplicate(store, pair)),
-        },
-      ]}
+      detail={canRemove ? event : t('scorebook.duplicate.removedByOthers', { event })}
+      actions={canRemove ? [dismiss, remove] : [dismiss]}
     />
   );
 }

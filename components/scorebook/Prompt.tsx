@@ -27,7 +27,7 @@ export function Prompt({ tone, title, detail, actions }: PromptProps): ReactElem
         <AppText
           variant="secondary"
           color="textPrimary"
-          numberOfLines={2}
+          numberOfLines={4}
           maxFontSizeMultiplier={1.3}
         >
           {detail}

@@ -3,7 +3,7 @@ import { orderStats, type StatInput } from './orderStats';
 import { PitchTracker } from './PitchTracker';
 import { createEmptyStatistics, sumStatistics } from './playerStatistics';
 
-export type MatchStatisticsInput = {
+type MatchStatisticsInput = {
   /** The starters. */
   readonly lineup: readonly string[];
   readonly goalkeeperId: string | null;

@@ -9,14 +9,14 @@ import type { Substitution } from './substitutions';
 
 type NamedPlayer = Pick<Player, 'firstName' | 'lastName'>;
 
-export type DescriptionContext = {
+type DescriptionContext = {
   readonly t: TFunction;
   readonly players: ReadonlyMap<string, NamedPlayer>;
   /** The match itself fits this type. */
   readonly format: PeriodFormat;
 };
 
-export type EntryDescription = {
+type EntryDescription = {
   /** "58′" or "–". Empty for the limits of periods and for shoot-out kicks. */
   readonly minute: string;
   /** What happened: "Goal". */

@@ -21,7 +21,7 @@ type EventDetails = z.infer<typeof eventDetailsSchema>;
 export type EventFormValues = z.infer<typeof eventFormSchema>;
 export type EventFields = EventDetails & Pick<MatchStat, 'period' | 'elapsedSeconds'>;
 
-export type EventFormContext = {
+type EventFormContext = {
   readonly format: PeriodFormat;
   /** Empty for a result entered afterwards. */
   readonly periodDurations: readonly number[];

@@ -8,7 +8,7 @@ import { findUndoableStats } from './findUndoableStats';
 import { computeClock, type MatchClock } from './matchClock';
 import { getMatchStatistics, getMatchStatus, getStarters } from './matchLog';
 
-export type TapCounts = Readonly<Partial<Record<StatType, number>>>;
+type TapCounts = Readonly<Partial<Record<StatType, number>>>;
 
 /** What the scorebook shows of a match. Nothing in it depends on the wall time. */
 export type LiveMatch = {

@@ -2,7 +2,7 @@ import type { MatchFormat } from '../../schemas/teams';
 
 export type PeriodFormat = Pick<MatchFormat, 'periodCount' | 'periodMinutes'>;
 export type MatchTime = { readonly period: number; readonly elapsedSeconds: number };
-export type OptionalMatchTime = { readonly [Key in keyof MatchTime]: MatchTime[Key] | null };
+type OptionalMatchTime = { readonly [Key in keyof MatchTime]: MatchTime[Key] | null };
 
 const EXTRA_TIME_PERIOD_COUNT = 2;
 export const MISSING_VALUE_TEXT = '–';

@@ -3,7 +3,7 @@ import { difference } from 'es-toolkit/array';
 import type { RotationSettings } from '../../schemas/scorebookSettings';
 import { getSecondsSinceLastStat, type LiveMatch } from './liveMatch';
 
-export type RotationSuggestion = {
+type RotationSuggestion = {
   /** Clock time until the change is due, or 0 once it is. */
   readonly remainingSeconds: number;
   /** Most minutes first. Has the length of incomingIds. */

@@ -125,7 +125,12 @@ export const scorebook = {
     message: 'The score becomes final. After that, only a coach can reopen the match.',
   },
   replaceShot: { title: 'Was the goal this shot?', keep: 'No', replace: 'Replace it' },
-  duplicate: { title: 'Entered twice?', keepBoth: 'Keep both', removeOne: 'Remove one' },
+  duplicate: {
+    title: 'Entered twice?',
+    keepBoth: 'Keep both',
+    removeOne: 'Remove one',
+    removedByOthers: '{{event}}. The other scorer or a coach can remove one.',
+  },
   goalkeeperPrompt: {
     title: 'Who is in goal?',
     detail: 'The goalkeeper has left the pitch.',

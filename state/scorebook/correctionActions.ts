@@ -37,14 +37,11 @@ export function restoreEvent(store: AppStore, stat: MatchStat): void {
 }
 
 /**
- * Removes the redundant stat, or the original if the user may write only that one. It accepts a
- * final match, because an offline device's stats can arrive after the end.
+ * Every device removes the same stat of the pair, so simultaneous taps never remove both. It accepts
+ * a final match, because an offline device's stats can arrive after the end.
  */
-export function removeDuplicate(store: AppStore, { original, redundant }: DuplicatePair): void {
-  const canRemoveRedundant = canWriteRecord(selectActor(store.getState()), 'stats', redundant);
-  writeStats(store, original.matchId, ({ transaction }) =>
-    transaction.delete('stats', canRemoveRedundant ? redundant : original),
-  );
+export function removeDuplicate(store: AppStore, { redundant }: DuplicatePair): void {
+  writeStats(store, redundant.matchId, ({ transaction }) => transaction.delete('stats', redundant));
 }
 
 export function correctStarters(store: AppStore, matchId: string, starters: Starters): void {

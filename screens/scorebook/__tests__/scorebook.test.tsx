@@ -261,8 +261,10 @@ describe('substitutions', () => {
 });
 
 describe('a goal that two people entered', () => {
-  function recordGoalTwice() {
-    const record = { ...match.recordEvent('goal', 9), id: 'other', createdBy: 'coach-user' };
+  function recordGoalTwice(otherDelayMs = -1000) {
+    const goal = match.recordEvent('goal', 9);
+    const recordedAt = goal.recordedAt + otherDelayMs;
+    const record = { ...goal, id: 'other', createdBy: 'other-scorer', recordedAt };
     getRepository(app.store).putEntries([
       { collection: 'stats', entry: { record, isPending: false, revision: 1 } },
     ]);
@@ -272,6 +274,12 @@ describe('a goal that two people entered', () => {
     await openLiveScorebook({ prepare: recordGoalTwice });
     await pressButton('Remove one');
     expect(screen.getByLabelText('Score 1–0')).toBeOnTheScreen();
+  });
+
+  it('is flagged without a removal for the scorer who entered it first', async () => {
+    await openLiveScorebook({ prepare: () => recordGoalTwice(1000) });
+    expect(screen.getByText('Entered twice?')).toBeOnTheScreen();
+    expect(screen.queryByText('Remove one')).toBeNull();
   });
 
   it('is not flagged in the timeline once both are kept', async () => {

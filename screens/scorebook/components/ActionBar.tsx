@@ -88,7 +88,7 @@ export function ActionBar(props: ActionBarProps): ReactElement {
   const padding = { paddingBottom: Math.max(insets.bottom, SPACING.sm) };
   return (
     <View style={[isLandscape ? styles.sidePanel : styles.bottomBar, padding]}>
-      <View style={isLandscape ? styles.filled : styles.content}>
+      <View style={isLandscape ? styles.sideContent : styles.content}>
         {isFinal ? (
           <AppText variant="secondary" style={styles.note}>
             {t('scorebook.hasEnded')}
@@ -122,6 +122,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   sidePanel: { width: SIDE_PANEL_WIDTH, paddingLeft: SPACING.sm, paddingTop: SPACING.sm },
   content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  sideContent: { flex: 1, justifyContent: 'flex-end' },
   filled: { flex: 1 },
   note: { paddingHorizontal: SPACING.xs, paddingVertical: 13 },
   buttons: { gap: SPACING.sm },

@@ -37,14 +37,14 @@ export function LastEventRow({ match }: { readonly match: Match }): ReactElement
       <AppText
         variant={stat ? 'bodyStrong' : 'secondary'}
         aria-live="polite"
-        numberOfLines={2}
+        numberOfLines={isLandscape ? 4 : 2}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.description}
       >
         {description}
       </AppText>
       {stat && (
-        <View style={styles.actions}>
+        <View style={[styles.actions, !isLandscape && styles.growing]}>
           {detail && (
             <Touchable style={styles.action} onPress={() => setRequest({ goal: stat, detail })}>
               <AppText variant="bodyStrong" color="accentText" maxFontSizeMultiplier={1.1}>
@@ -77,9 +77,10 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SPACING.xs,
   },
-  column: { flex: 1, justifyContent: 'flex-end' },
+  column: { flexShrink: 1, paddingBottom: SPACING.xs },
   description: { flexShrink: 1, lineHeight: 18 },
-  actions: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
+  actions: { flexDirection: 'row', gap: SPACING.md },
+  growing: { flexGrow: 1 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

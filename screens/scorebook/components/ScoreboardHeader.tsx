@@ -127,5 +127,5 @@ const useStyles = createStylesHook((colors) => ({
   teamName: { flex: 1, fontSize: 14, lineHeight: 17 },
   menu: { width: MIN_TOUCH_SIZE },
   controls: { paddingLeft: SPACING.lg, paddingRight: SPACING.md },
-  sideControls: { width: 370 },
+  sideControls: { width: 350 },
 }));

@@ -20,7 +20,7 @@ export function useIsLandscape(): boolean {
   return width > height && height < MAX_PHONE_LANDSCAPE_HEIGHT;
 }
 
-export type GridMetrics = {
+type GridMetrics = {
   readonly nameWidth: number;
   readonly cellWidth: number;
   readonly rowHeight: number;
