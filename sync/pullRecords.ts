@@ -18,8 +18,8 @@ import type { SyncContext } from './SyncContext';
 
 const MAX_FILTER_VALUE_COUNT = 30;
 const MAX_CONCURRENT_QUERY_COUNT = 13;
-/** A tactic is about twenty times the size of any other record. */
-const TACTIC_PAGE_SIZE = 100;
+/** Keeps a page of long animations within a phone's memory. */
+const TACTIC_PAGE_SIZE = 250;
 
 /** One query, which covers scopes that share a field and a cursor. */
 type PullQuery = {

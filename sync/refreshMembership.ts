@@ -2,8 +2,10 @@ import { isEqual } from 'es-toolkit/predicate';
 
 import { isStaff, type Actor } from '../domain/permissions/permissions';
 import { memberSchema, workspaceSchema, type Member, type Membership } from '../schemas/account';
-import { readAllDocuments } from '../services/remoteStore';
+import { catchRefusal, readAllDocuments } from '../services/remoteStore';
 import { assertOpen, type SyncContext } from './SyncContext';
+
+type Club = Pick<Membership, 'workspace' | 'colleagues'>;
 
 /** A removed member has the access of a scorer without teams, which is none. */
 export function getServerActor({ member, isRevoked }: Membership): Actor {
@@ -19,20 +21,29 @@ async function readColleagues(context: SyncContext, member: Member): Promise<Mem
     .filter(({ userId }) => userId !== member.userId);
 }
 
-async function readMembership(context: SyncContext, isFull: boolean): Promise<Membership> {
-  const { remoteStore, workspaceId, userId } = context;
-  const workspacePath = `workspaces/${workspaceId}`;
-  const memberData = await remoteStore.getDocument(`${workspacePath}/members/${userId}`);
-  const cached = context.getMembership();
-  if (memberData === null) return { ...cached, colleagues: [], isRevoked: true };
-
-  const member = memberSchema.parse(memberData);
-  if (!isFull && !cached.isRevoked && isEqual(member, cached.member)) return cached;
+async function readClub(context: SyncContext, member: Member): Promise<Club> {
   const [workspaceData, colleagues] = await Promise.all([
-    remoteStore.getDocument(workspacePath),
+    context.remoteStore.getDocument(`workspaces/${context.workspaceId}`),
     readColleagues(context, member),
   ]);
-  return { workspace: workspaceSchema.parse(workspaceData), member, colleagues, isRevoked: false };
+  return { workspace: workspaceSchema.parse(workspaceData), colleagues };
+}
+
+async function readMembership(context: SyncContext, isFull: boolean): Promise<Membership> {
+  const { remoteStore, workspaceId, userId } = context;
+  const cached = context.getMembership();
+  // Reading with the cached role saves a round trip. It is refused when that role was taken away.
+  const [memberData, club] = await Promise.all([
+    remoteStore.getDocument(`workspaces/${workspaceId}/members/${userId}`),
+    isFull && !cached.isRevoked ? catchRefusal(readClub(context, cached.member)) : null,
+  ]);
+  if (memberData === null) return { ...context.getMembership(), colleagues: [], isRevoked: true };
+
+  const member = memberSchema.parse(memberData);
+  if (!cached.isRevoked && isEqual(member, cached.member)) {
+    return { ...context.getMembership(), ...club };
+  }
+  return { ...(await readClub(context, member)), member, isRevoked: false };
 }
 
 /**

@@ -71,7 +71,7 @@ describe('cursors', () => {
     const tablet = await club.addDevice('admin');
     const readNextPage = () => Promise.reject(new RemoteStoreError('unavailable', 'Lost'));
     tablet.services.remoteStore.queryDocuments = async (query, pageSize) => {
-      const page = await club.server.queryDocuments(query, pageSize * 2);
+      const page = await club.server.queryDocuments(query, pageSize);
       return { ...page, readNextPage: page.readNextPage && readNextPage };
     };
     await syncNow(tablet);
