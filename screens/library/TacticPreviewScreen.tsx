@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BoardPlayer } from '../../components/board/BoardPlayer';
 import { AppText } from '../../components/ui/AppText';
@@ -10,6 +11,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
 import { BackHeader, PageTitle } from '../../components/ui/ScreenHeader';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme';
 import { createPitchLayout } from '../../domain/board/pitchLayout';
 import { formatTacticName } from '../../domain/library/tacticNames';
 import { isStarterDrill } from '../../domain/starterDrills/starterDrillCatalog';
@@ -23,17 +25,16 @@ import { DrillGuideCards, GuideCard } from './components/DrillGuideCards';
 const MAX_PLAYER_HEIGHT_RATIO = 0.62;
 
 function FittedBoardPlayer({ tactic }: { readonly tactic: Tactic }): ReactElement {
-  const maxHeight = useWindowDimensions().height * MAX_PLAYER_HEIGHT_RATIO;
-  const [size, setSize] = useState<{ width: number; height: number } | null>(null);
-  const { width, height } = createPitchLayout(tactic);
-  return (
-    <View
-      style={{ width: '100%', aspectRatio: width / height, maxHeight }}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-    >
-      {size && <BoardPlayer tactic={tactic} width={size.width} height={size.height} />}
-    </View>
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const layout = createPitchLayout(tactic);
+  const columnWidth = Math.min(window.width - insets.left - insets.right, MAX_CONTENT_WIDTH);
+  const width = columnWidth - 2 * SPACING.gutter;
+  const height = Math.min(
+    (width * layout.height) / layout.width,
+    window.height * MAX_PLAYER_HEIGHT_RATIO,
   );
+  return <BoardPlayer tactic={tactic} width={width} height={height} />;
 }
 
 /** Shows a starter drill or a colleague's tactic, which the user cannot change. */

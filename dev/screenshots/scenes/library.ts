@@ -64,6 +64,23 @@ export const libraryScenes: readonly Scene[] = [
   },
   { name: 'library-long-names', store: { seed: seedLongNames } },
   { name: 'library-drag', store, interact: startFolderDrag },
+  {
+    name: 'library-dropped',
+    store,
+    async interact(page) {
+      await startFolderDrag(page);
+      await page.mouse.up();
+    },
+  },
+  {
+    name: 'library-folder-created',
+    store,
+    async interact(page) {
+      await pressButtons('New folder')(page);
+      await page.getByLabel('Folder name').fill('Goalkeeping');
+      await pressButtons('Create')(page);
+    },
+  },
   { name: 'library-search', store, interact: searchFor('corner') },
   { name: 'library-no-results', store, interact: searchFor('catenaccio') },
   { name: 'library-new-tactic', store, interact: pressButtons('New tactic') },

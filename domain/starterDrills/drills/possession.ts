@@ -85,17 +85,17 @@ export const POSSESSION_DRILLS: readonly DrillDefinition[] = [
         {
           moves: [
             ['ball', 'pass', 'h5'],
-            ['h5', 'run', [77, 45]],
+            ['h5', 'shift', [77, 50]],
             ['a3', 'run', [57, 37]],
-            ['a2', 'run', [63, 60]],
+            ['a2', 'run', [62, 64]],
           ],
         },
         {
           moves: [
             ['ball', 'pass', 'h3'],
-            ['h3', 'run', [23, 45]],
-            ['a2', 'shift', [60, 58]],
-            ['a3', 'shift', [57, 34]],
+            ['h3', 'shift', [23, 48]],
+            ['a2', 'shift', [60, 62]],
+            ['a3', 'shift', [57, 36]],
           ],
         },
       ],

@@ -51,7 +51,9 @@ export function FolderDragOverlay({
       viewport,
     );
     const distance = (timeSincePreviousFrame ?? 0) * SCROLL_POINTS_PER_MS;
-    if (direction !== 0) scrollOffset.set(scrollOffset.get() + direction * distance);
+    // A row that starts inside EDGE_MARGIN scrolls only when it is dragged toward that edge.
+    if (direction * translation.get() > 0)
+      scrollOffset.set(scrollOffset.get() + direction * distance);
   });
 
   return (
