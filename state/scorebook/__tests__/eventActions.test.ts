@@ -201,9 +201,10 @@ describe('undoLastEvent', () => {
   });
 
   it('removes substitutions made at once together', () => {
+    const expectedIds = match.live.onPitchIds;
     runAction(substitutePlayers, pairSubstitutions(['u16-4', 'u16-5'], ['u16-12', 'u16-13']));
     runAction(undoLastEvent);
-    expect(match.live.onPitchIds).toEqual(match.record.lineup);
+    expect(match.live.onPitchIds).toEqual(expectedIds);
   });
 });
 
