@@ -13,7 +13,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Papa's default pattern misses a formula that holds a line break. */
 const FORMULA_PATTERN = /^[=+\-@\t\r\n＝＋－＠]/;
 
-export type StatisticsTable = {
+type StatisticsTable = {
   readonly rows: readonly PlayerRow[];
   readonly columns: readonly StatisticColumn[];
 };

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 export const regionSchema = z.object({
-  /** BCP 47 tag that formats dates and times. */
-  locale: z.string().max(35),
+  /** BCP 47 tag that formats dates and times. Android appends regional preferences to it. */
+  locale: z.string().max(200),
   /** IANA time zone name. */
   timeZone: z.string().max(64),
   uses24HourClock: z.boolean(),

@@ -3,7 +3,13 @@ import { describeEquipment } from '../../domain/sessions/sessionEquipment';
 import { getBlockTitle } from '../../domain/sessions/sessionText';
 import type { Session, Tactic, Team } from '../../schemas/collections';
 import type { DocumentContent, Section } from '../../schemas/sharedDocument';
-import { addHeading, buildTextSections, joinFacts, type TextContext } from './documentText';
+import {
+  addHeading,
+  buildTextSections,
+  joinFacts,
+  preventWrapping,
+  type TextContext,
+} from './documentText';
 
 export function buildTacticContent(tactic: Tactic, { t }: TextContext): DocumentContent {
   return {
@@ -52,7 +58,7 @@ export function buildSessionContent(
     subtitle: joinFacts([
       team?.name,
       dateFormatter.formatDate(session.date, 'weekdayDayMonthYear'),
-      t('common.minutes', { count: computeTotalMinutes(blocks) }),
+      preventWrapping(t('common.minutes', { count: computeTotalMinutes(blocks) })),
     ]),
     fileNameSuffix: session.date,
     sections: [

@@ -7,7 +7,7 @@ import type { Team } from '../../schemas/collections';
 import type { DocumentContent, Section, SectionOf } from '../../schemas/sharedDocument';
 import { describeMeeting, joinFacts, type TextContext } from './documentText';
 
-export const MAX_AGENDA_EVENT_COUNT = 500;
+const MAX_AGENDA_EVENT_COUNT = 500;
 
 type Schedule = {
   readonly teams: readonly Team[];

@@ -18,16 +18,17 @@ export function getFullTitle(
   return t('documents.fullTitle', { kind: t(`documents.kinds.${kind}`), title });
 }
 
-/** Returns "Meet at 09:45" with non-breaking spaces, or '' when meetingTime is null. */
+export function preventWrapping(text: string): string {
+  return text.replace(/ /g, '\u00A0');
+}
+
+/** Returns "Meet at 09:45", or '' when meetingTime is null. */
 export function describeMeeting(
   meetingTime: number | null,
   { t, dateFormatter }: TextContext,
 ): string {
   if (meetingTime === null) return '';
-  return t('schedule.meetAt', { time: dateFormatter.formatTime(meetingTime) }).replace(
-    / /g,
-    '\u00A0',
-  );
+  return preventWrapping(t('schedule.meetAt', { time: dateFormatter.formatTime(meetingTime) }));
 }
 
 /** Returns no section when `text` is blank. */

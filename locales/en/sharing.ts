@@ -1,14 +1,19 @@
 export const sharing = {
+  contents: 'Includes: {{parts}}',
+  parts: {
+    scoreboard: 'Score',
+    frames: 'Diagrams',
+    evaluation: 'Evaluation',
+    lineup: 'Starters and substitutes',
+  },
   privacyNote: 'Birth dates and contacts are never shared.',
   pdf: {
     action: 'Share PDF',
-    title: 'PDF',
-    subtitle: '{{paperSize}}, ready to print. Works offline.',
+    hint: '{{paperSize}}, ready to print. Works offline.',
     paperSizes: { a4: 'A4', letter: 'US Letter' },
   },
-  csv: { title: 'Spreadsheet', subtitle: 'Every player’s figures as a CSV file.' },
-  calendar: { title: 'Calendar file', subtitle: 'Adds every event to a calendar app.' },
-  files: 'Send a file',
+  csv: { title: 'Spreadsheet', subtitle: 'Each player’s figures, as CSV.' },
+  calendar: { title: 'Calendar file', subtitle: 'Every event and its notes, for calendar apps.' },
   link: {
     title: 'Send a link',
     snapshotHint: 'Anyone with the link sees this as it is today, with no app or sign-in.',

@@ -1,13 +1,16 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/Card';
 import { LoadingState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
+import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
 import { BackHeader } from '../../components/ui/ScreenHeader';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { Section } from '../../components/ui/Section';
+import { AppError } from '../../domain/errors/AppError';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useRunAction';
 import { shareCalendar } from '../../state/schedule/shareCalendar';
@@ -17,6 +20,10 @@ import { DocumentCover } from './components/DocumentCover';
 import { LinkCard } from './components/LinkCard';
 import { LoadFailure } from './components/LoadFailure';
 import { useLoadedValue } from './hooks/useLoadedValue';
+
+function isNotFound(error: unknown): boolean {
+  return error instanceof AppError && error.messageKey === 'common.errors.notFound';
+}
 
 export function ShareScreen({ route }: ScreenProps<'Share'>): ReactElement {
   const { subject } = route.params;
@@ -29,6 +36,7 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactElement {
   const { runAction, isRunning } = useAsyncAction();
   const header = <BackHeader title={t('common.actions.share')} />;
 
+  if (result.status === 'failed' && isNotFound(result.error)) return <MissingRecordScreen />;
   if (result.status !== 'loaded') {
     return (
       <ScreenLayout header={header}>
@@ -47,44 +55,43 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactElement {
     <ScreenLayout
       header={header}
       footer={
-        <Button
-          label={t('sharing.pdf.action')}
-          icon="document-text-outline"
-          isLoading={isRunning}
-          onPress={exportPdf}
-        />
+        <>
+          <AppText variant="secondary" isCentered>
+            {t('sharing.pdf.hint', { paperSize })}
+          </AppText>
+          <Button
+            label={t('sharing.pdf.action')}
+            icon="document-text-outline"
+            isLoading={isRunning}
+            onPress={exportPdf}
+          />
+        </>
       }
     >
       <DocumentCover document={result.value} />
       <Section title={t('sharing.link.title')}>
         <LinkCard subject={subject} onSharePdf={exportPdf} />
       </Section>
-      <Section title={t('sharing.files')}>
+      {(subject.kind === 'matchReport' || subject.kind === 'seasonStatistics') && (
         <RowGroup>
           <ListRow
-            icon="document-text-outline"
-            title={t('sharing.pdf.title')}
-            subtitle={t('sharing.pdf.subtitle', { paperSize })}
-            onPress={exportPdf}
+            icon="grid-outline"
+            title={t('sharing.csv.title')}
+            subtitle={t('sharing.csv.subtitle')}
+            onPress={() => void runAction(() => shareCsv(store, subject))}
           />
-          {(subject.kind === 'matchReport' || subject.kind === 'seasonStatistics') && (
-            <ListRow
-              icon="grid-outline"
-              title={t('sharing.csv.title')}
-              subtitle={t('sharing.csv.subtitle')}
-              onPress={() => void runAction(() => shareCsv(store, subject))}
-            />
-          )}
-          {subject.kind === 'schedule' && (
-            <ListRow
-              icon="calendar-outline"
-              title={t('sharing.calendar.title')}
-              subtitle={t('sharing.calendar.subtitle')}
-              onPress={() => void runAction(() => shareCalendar(store, subject.teamId))}
-            />
-          )}
         </RowGroup>
-      </Section>
+      )}
+      {subject.kind === 'schedule' && (
+        <RowGroup>
+          <ListRow
+            icon="calendar-outline"
+            title={t('sharing.calendar.title')}
+            subtitle={t('sharing.calendar.subtitle')}
+            onPress={() => void runAction(() => shareCalendar(store, subject.teamId))}
+          />
+        </RowGroup>
+      )}
     </ScreenLayout>
   );
 }

@@ -2,9 +2,9 @@ import type { Request, Response } from 'express';
 import * as logger from 'firebase-functions/logger';
 
 import { canShare } from '../../../domain/sharing/canShare';
+import { buildFileName } from '../../../exports/buildFileName';
 import { renderMessagePage, renderSharePage } from '../../../exports/html/renderDocument';
 import { shareTokenSchema } from '../../../schemas/functions/sharing';
-import { PDF_MIME_TYPE } from '../../../schemas/media';
 import type { Dependencies } from '../createDependencies';
 import { getMemberReference } from '../membership/members';
 import { createTextContext } from './createTextContext';
@@ -51,8 +51,11 @@ async function sendLink(
   if (!link) return false;
   if (path.endsWith('.pdf')) {
     const pdf = await readPdf(dependencies.firestore, link);
-    if (pdf) response.attachment(pdf.name).type(PDF_MIME_TYPE).send(Buffer.from(pdf.bytes));
-    return pdf !== null;
+    if (!pdf) return false;
+    // The uploader chose the name, so its extension is not trusted.
+    const fileName = buildFileName([pdf.name.replace(/\.pdf$/, '')], 'pdf');
+    response.attachment(fileName).send(Buffer.from(pdf.bytes));
+    return true;
   }
   const page = await renderLink(dependencies, token, link);
   if (page) response.type('html').send(page);

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,10 +9,16 @@ import { Icon } from '../../../components/ui/Icon';
 import { RADIUS, SPACING } from '../../../constants/theme';
 import { joinFacts } from '../../../exports/documents/documentText';
 import { createStylesHook } from '../../../hooks/useTheme';
-import type { SharedDocument } from '../../../schemas/sharedDocument';
+import type { Section, SharedDocument } from '../../../schemas/sharedDocument';
 import { KIND_ICONS } from './kindIcons';
 
 const IMAGE_SIZE = 64;
+
+function getPartName({ kind, title }: Section, t: TFunction): string {
+  const hasFixedName =
+    kind === 'scoreboard' || kind === 'frames' || kind === 'evaluation' || kind === 'lineup';
+  return hasFixedName ? t(`sharing.parts.${kind}`) : title;
+}
 
 /** Names what is about to be shared and lists its parts, so that nothing in it is a surprise. */
 export function DocumentCover({ document }: { readonly document: SharedDocument }): ReactElement {
@@ -19,7 +26,7 @@ export function DocumentCover({ document }: { readonly document: SharedDocument 
   const { t } = useTranslation();
   const { kind, title, subtitle, sections } = document;
   const [diagram] = sections.flatMap((section) => ('diagram' in section && section.diagram) || []);
-  const contents = joinFacts(sections.map((section) => section.title));
+  const contents = joinFacts(sections.map((section) => getPartName(section, t)));
   return (
     <View style={styles.cover}>
       <View style={styles.heading}>
@@ -34,7 +41,7 @@ export function DocumentCover({ document }: { readonly document: SharedDocument 
           <AppText variant="label" color="onScoreboardSecondary">
             {t(`documents.kinds.${kind}`)}
           </AppText>
-          <AppText variant="section" color="onScoreboard" numberOfLines={3}>
+          <AppText variant="section" color="onScoreboard" numberOfLines={2}>
             {title}
           </AppText>
           {subtitle !== '' && (
@@ -49,7 +56,7 @@ export function DocumentCover({ document }: { readonly document: SharedDocument 
           <View style={styles.note}>
             <Icon name="list-outline" size={18} color="onScoreboardSecondary" />
             <AppText variant="secondary" color="onScoreboard" numberOfLines={3} style={styles.text}>
-              {contents}
+              {t('sharing.contents', { parts: contents })}
             </AppText>
           </View>
         )}

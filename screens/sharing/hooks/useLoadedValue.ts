@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-export type LoadResult<Value> =
+type LoadResult<Value> =
   | { readonly status: 'loading' }
   | { readonly status: 'loaded'; readonly value: Value }
   | { readonly status: 'failed'; readonly error: unknown };

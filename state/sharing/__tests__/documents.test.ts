@@ -241,6 +241,15 @@ describe('printing', () => {
     expect(regionStore.services.printJobs).toMatchObject([{ width, height }]);
   });
 
+  it('accepts a locale with Android’s regional preferences', async () => {
+    const region = { locale: 'en-GB-u-ca-gregory-fw-mon-mu-celsius-nu-latn' };
+    const regionStore = await createTestStore({ seed: seedClub, region });
+
+    await sharePdf(regionStore, getSampleSubjects(regionStore).schedule);
+
+    expect(regionStore.services.sharedFiles).toHaveLength(1);
+  });
+
   it('gives each page-sized part of a long table its own header', async () => {
     const { document } = await renderKind(
       await createTestStore({ seed: seedLargeSubjects }),

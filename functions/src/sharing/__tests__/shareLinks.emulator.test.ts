@@ -51,9 +51,9 @@ const countOwned = async (store) => ({
   chunks: (await queryOwned('media', store)).size,
 });
 
-function uploadFile(store, text = '%PDF-1.4') {
+function uploadFile(store, text = '%PDF-1.4', name = 'File.pdf') {
   return store.services.mediaStore.put({
-    name: 'File.pdf',
+    name,
     mimeType: 'application/pdf',
     bytes: new TextEncoder().encode(text),
   });
@@ -136,6 +136,19 @@ describe('a link', () => {
     expect((await fetch(new URL(fontPath, stylesheetUrl))).headers.get('content-type')).toBe(
       'font/woff2',
     );
+  });
+
+  it('serves an upload with another extension as a PDF', async () => {
+    const { url } = await requestLink(
+      coach,
+      {},
+      { mediaId: await uploadFile(coach, '%PDF-1.4', 'Zieliński.html') },
+    );
+
+    const { headers } = await fetch(`${url}.pdf`);
+
+    expect(headers.get('content-type')).toBe('application/pdf');
+    expect(headers.get('content-disposition')).toMatch(/Zieli%C5%84ski\.html\.pdf$/);
   });
 
   it('is read-only', async () => {
