@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { pick } from 'es-toolkit/object';
 import ICAL from 'ical.js';
 import type { TFunction } from 'i18next';
@@ -39,6 +40,7 @@ function getSummary(t: TFunction, { event, match, team }: ScheduleEntry): string
 
 function buildEventProperties(
   entry: ScheduleEntry,
+  summary: string,
   { t, dateFormatter, now }: CalendarContext,
 ): Property[] {
   const { event, match, team } = entry;
@@ -64,7 +66,7 @@ function buildEventProperties(
     buildTextProperty('uid', getExportUid(event.id)),
     buildTimeProperty('dtstamp', now),
     ...times,
-    buildTextProperty('summary', getSummary(t, entry)),
+    buildTextProperty('summary', summary),
     buildTextProperty('location', event.location),
     buildTextProperty(
       'description',
@@ -82,6 +84,15 @@ export function buildCalendar(entries: readonly ScheduleEntry[], context: Calend
     buildTextProperty('prodid', '-//Rondobook//Schedule//EN'),
     buildTextProperty('x-wr-calname', context.name),
   ];
-  const events = entries.map((entry) => ['vevent', buildEventProperties(entry, context), []]);
+  // Translation is the slowest step, and every week of a training has the same summary.
+  const getCachedSummary = memoize((entry: ScheduleEntry) => getSummary(context.t, entry), {
+    getCacheKey: ({ event, team }) =>
+      event.kind === 'match' ? event.id : `${team.id}/${event.title}`,
+  });
+  const events = entries.map((entry) => [
+    'vevent',
+    buildEventProperties(entry, getCachedSummary(entry), context),
+    [],
+  ]);
   return ICAL.stringify(['vcalendar', properties, events]);
 }

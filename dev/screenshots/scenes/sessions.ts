@@ -6,7 +6,7 @@ import type { TestStore } from '../../testing/createTestStore';
 import type { Scene } from '../Scene';
 
 const LONG_TITLE =
-  'Winning the ball high up the pitch and scoring within eight seconds of the regain';
+  'Winning the ball high up the pitch and scoring within six seconds of the regain';
 const BREAKS_SESSION_ID = 'match-preparation';
 
 const club = { seed: seedClub };
@@ -57,7 +57,7 @@ export const sessionsScenes: readonly Scene[] = [
     prepare(store) {
       deleteRecord(store, 'tactics', TACTIC_IDS.rondo);
       updateRecord(store, 'sessions', SESSION_ID, {
-        title: LONG_TITLE.slice(0, 80),
+        title: LONG_TITLE,
         plannedMinutes: 45,
         conflictOf: BREAKS_SESSION_ID,
       });

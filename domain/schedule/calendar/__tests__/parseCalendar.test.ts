@@ -56,6 +56,14 @@ describe('times', () => {
     expect(listStarts(parseEvents([['DTSTART:20270619T150000']]))).toEqual(['2027-06-19T13:00']);
   });
 
+  it.each([
+    ['Pacific/Auckland', '20270403T190000', '2027-04-03T06:00'],
+    ['America/Los_Angeles', '20270314T090000', '2027-03-14T16:00'],
+    ['Europe/Warsaw', '20270328T000000', '2027-03-27T23:00'],
+  ])('reads a start within hours of the clock change in %s', (tzid, text, expectedStart) => {
+    expect(listStarts(parseEvents([[`DTSTART;TZID=${tzid}:${text}`]]))).toEqual([expectedStart]);
+  });
+
   it('computes the end from DURATION', () => {
     const [{ start, end }] = parseEvents([[...MATCH, 'DURATION:PT1H45M']]);
     expect(end - start).toBe(105 * 60_000);
