@@ -14,7 +14,7 @@ export const MAX_TITLE_LENGTH = 80;
 
 export const PLANNED_MINUTE_RANGE = { min: 5, max: 480 } as const;
 
-export const sessionBlockSchema = z.object({
+const sessionBlockSchema = z.object({
   id: recordIdSchema,
   tacticId: recordIdSchema.nullable(),
   /** Names a block that has no tactic, or whose tactic is no longer available. */

@@ -9,7 +9,7 @@ import type { EventFormValues } from '../../schemas/eventForm';
 import { toCalendarDate, toLocalDate } from '../dates/calendarDates';
 
 export type EventTimes = Pick<ScheduleEvent, 'start' | 'end' | 'meetingTime' | 'isAllDay'>;
-export type WallClockTimes = Pick<
+type WallClockTimes = Pick<
   EventFormValues,
   'date' | 'startMinute' | 'durationMinutes' | 'meetingLeadMinutes' | 'isAllDay' | 'dayCount'
 >;

@@ -5,7 +5,7 @@ import type { SchedulePeriod } from '../schedule/scheduleEntries';
 import { normalizeText } from '../text/normalizeText';
 
 /** A period is the heading of the sessions that follow it. */
-export type SessionListItem = SchedulePeriod | Session;
+type SessionListItem = SchedulePeriod | Session;
 
 const searchTexts = new WeakMap<Session, string>();
 

@@ -30,7 +30,7 @@ export type PlannedRow = ImportRow & {
   readonly eventFields: ImportedEventFields;
 };
 
-export type ImportOptions = {
+type ImportOptions = {
   readonly team: Team;
   /** The team's events. */
   readonly entries: readonly ScheduleEntry[];
