@@ -29,7 +29,7 @@ export type Playback = {
   readonly frameIndex: number;
   /** frameIndex plus the elapsed fraction of its transition. */
   readonly playhead: DerivedValue<number>;
-  /** Null while stopped. Set it to scrub. */
+  /** Null while stopped. Set it to scrub, unless it is null. */
   readonly timeMs: SharedValue<number | null>;
   /** Starts from the first frame. */
   play(): void;
@@ -67,7 +67,9 @@ export function usePlayback(
       return time === null ? null : Math.floor(computePlayhead(startTimes, time));
     },
     (frameIndex, previousFrameIndex) => {
-      if (frameIndex !== previousFrameIndex) scheduleOnRN(showFrame, frameIndex);
+      // A change from null comes from start, which has set the state already.
+      if (previousFrameIndex !== null && frameIndex !== previousFrameIndex)
+        scheduleOnRN(showFrame, frameIndex);
     },
     [startTimes, showFrame],
   );

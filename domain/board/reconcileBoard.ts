@@ -1,4 +1,4 @@
-import type { Board, BoardObject, Frame, Movement } from '../../schemas/board';
+import type { Board, BoardObject, Frame, Movement, Point } from '../../schemas/board';
 import { isSamePoint, isSamePosition } from './points';
 
 export function canHaveMovement({ kind, isPinned }: BoardObject): boolean {
@@ -31,23 +31,23 @@ function alignMovements(
   nextFrame: Frame | undefined,
   movableIds: ReadonlySet<string>,
 ): Frame {
-  const movements: Record<string, Movement> = {};
-  for (const [id, movement] of Object.entries(frame.movements)) {
+  const findEnd = (id: string): Point | undefined => {
     const start = frame.positions[id];
-    const end = nextFrame ? nextFrame.positions[id] : movement.end;
-    if (start && end && movableIds.has(id) && !isSamePoint(start, end)) {
-      movements[id] = isSamePoint(end, movement.end)
-        ? movement
-        : { ...movement, end: { x: end.x, y: end.y } };
-    }
+    const end = nextFrame ? nextFrame.positions[id] : frame.movements[id]?.end;
+    return start && end && movableIds.has(id) && !isSamePoint(start, end) ? end : undefined;
+  };
+  const movements: Record<string, Movement> = {};
+  let isChanged = false;
+  for (const [id, movement] of Object.entries(frame.movements)) {
+    const end = findEnd(id);
+    const { carrierId, bend } = movement;
+    const hasLostCarrier =
+      carrierId !== undefined && !(frame.movements[carrierId] && findEnd(carrierId));
+    if (end && hasLostCarrier) movements[id] = { style: 'pass', end: { x: end.x, y: end.y }, bend };
+    else if (end && isSamePoint(end, movement.end)) movements[id] = movement;
+    else if (end) movements[id] = { ...movement, end: { x: end.x, y: end.y } };
+    isChanged ||= movements[id] !== movement;
   }
-  for (const [id, { carrierId, ...movement }] of Object.entries(movements)) {
-    if (carrierId !== undefined && !movements[carrierId])
-      movements[id] = { ...movement, style: 'pass' };
-  }
-  const isChanged = Object.keys(frame.movements).some(
-    (id) => movements[id] !== frame.movements[id],
-  );
   return isChanged ? { ...frame, movements } : frame;
 }
 

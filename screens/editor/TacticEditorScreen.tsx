@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -35,7 +35,7 @@ function TacticEditor({ tactic, onCopy }: TacticEditorProps): ReactElement {
       showToast({ message: t('editor.copySaved') });
     }),
   );
-  useEffect(() => receiveFields(session, tactic), [session, tactic]);
+  useLayoutEffect(() => receiveFields(session, tactic), [session, tactic]);
   const hasEdits = useStore(session, ({ undoStack }) => undoStack.length > 0);
   const tacticId = tactic.id;
 

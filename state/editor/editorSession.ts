@@ -29,6 +29,8 @@ type HistoryEntry = { readonly changes: Partial<EditableFields>; readonly frameI
 
 export type EditorState = {
   readonly fields: EditableFields;
+  /** The fields as they were opened, or as last received from another device. */
+  readonly initialFields: EditableFields;
   /** fields.board, parsed. */
   readonly board: Board;
   readonly frameIndex: number;
@@ -43,7 +45,7 @@ export type EditorSession = StoreApi<EditorState> & {
   readonly persist: (changes: Partial<EditableFields>) => void;
 };
 
-export function pickEditableFields(tactic: EditableFields): EditableFields {
+function pickEditableFields(tactic: EditableFields): EditableFields {
   return pick(tactic, FIELD_NAMES);
 }
 
@@ -74,6 +76,7 @@ export function createEditorSession(
 ): EditorSession {
   const store = createStore<EditorState>(() => ({
     ...deriveState(pickEditableFields(fields), 0, EMPTY_SELECTION),
+    initialFields: pickEditableFields(fields),
     tool: 'move',
     undoStack: [],
     redoStack: [],
@@ -158,6 +161,7 @@ export function receiveFields(session: EditorSession, tactic: EditableFields): v
   if (isEqual(receivedFields, fields)) return;
   session.setState({
     ...deriveState(receivedFields, frameIndex, EMPTY_SELECTION),
+    initialFields: receivedFields,
     undoStack: [],
     redoStack: [],
   });

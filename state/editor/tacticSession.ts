@@ -5,7 +5,7 @@ import type { AppStore } from '../AppState';
 import { copyTactic, deleteTactic } from '../library/tacticActions';
 import { selectTactic } from '../library/tacticSelectors';
 import { updateRecord } from '../records/writeRecords';
-import { createEditorSession, pickEditableFields, type EditorSession } from './editorSession';
+import { createEditorSession, type EditorSession } from './editorSession';
 
 export type TacticSession = EditorSession & {
   /** The id of the opened tactic if the user may not write it. */
@@ -35,7 +35,7 @@ export function openTacticSession(
     ...session,
     readOnlyTacticId: isWritable ? null : tactic.id,
     discardChanges() {
-      if (isWritable) updateRecord(store, 'tactics', tactic.id, pickEditableFields(tactic));
+      if (isWritable) updateRecord(store, 'tactics', tactic.id, session.getState().initialFields);
       else if (writableId !== null) deleteTactic(store, writableId);
     },
   };

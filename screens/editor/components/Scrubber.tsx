@@ -28,6 +28,7 @@ export function Scrubber({
   const gesture = useMemo(() => {
     const seek = ({ x }: { readonly x: number }): void => {
       'worklet';
+      if (timeMs.get() === null) return;
       timeMs.set(clampValue((x - THUMB_SIZE / 2) / trackWidth, 0, 0.999) * durationMs);
     };
     return Gesture.Pan()
