@@ -1,5 +1,4 @@
 export const editor = {
-  subtitle: '{{type}} · Frame {{frameNumber}} of {{frameCount}}',
   editDetails: '{{name}}. Edit name and details',
   redo: 'Redo',
   copyNotice: 'Your first change saves your own copy.',
@@ -54,6 +53,7 @@ export const editor = {
   label: { number: 'Shirt number', name: 'Name or role', text: 'Text', addText: 'Add text' },
   frames: {
     title: 'Frame {{frameNumber}}',
+    position: 'Frame {{frameNumber}} of {{frameCount}}',
     optionsHint: 'Opens this frame’s options',
     add: 'Add frame',
     duration: 'Duration',
@@ -110,12 +110,11 @@ export const editor = {
     namesOnly: 'Add names to the current shape',
   },
   presenter: {
-    frame: 'Frame {{frameNumber}} of {{frameCount}}',
     previous: 'Previous frame',
     next: 'Next frame',
     clearSketch: 'Clear sketch',
     shareImage: 'Share as image',
-    hint: 'Draw with a finger. Nothing is saved.',
+    hint: 'Sketch with a finger',
   },
   sideline: {
     title: 'Sideline board',

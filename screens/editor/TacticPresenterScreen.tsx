@@ -153,7 +153,7 @@ function Presenter({
           color="onScoreboard"
           isCentered
           maxFontSizeMultiplier={1.1}
-          accessibilityLabel={t('editor.presenter.frame', { frameNumber, frameCount })}
+          accessibilityLabel={t('editor.frames.position', { frameNumber, frameCount })}
           style={styles.counter}
         >
           {frameNumber}/{frameCount}

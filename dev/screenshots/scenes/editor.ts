@@ -265,7 +265,8 @@ export const editorScenes: readonly Scene[] = [
     'TacticPresenter',
   ),
   {
-    name: 'editor-starter-drill',
+    name: 'editor-starter-drill-offline',
+    store: { isOnline: false },
     routes: [{ name: 'TacticEditor', params: { tacticId: 'starter-rondo' } }],
   },
   createNewTacticScene('unreadable', { name: 'Throw-in routine', board: '{"frames":' }),

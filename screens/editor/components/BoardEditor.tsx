@@ -63,7 +63,7 @@ export function BoardEditor({
   const isTablet = height >= MIN_TABLET_HEIGHT;
   const isStopped = playback.status === 'stopped';
   const header = (
-    <View style={styles.header}>
+    <View>
       <EditorHeader
         isStacked={isLandscape}
         playback={playback}
@@ -82,12 +82,7 @@ export function BoardEditor({
   return (
     <View style={[styles.screen, isLandscape && styles.row, { paddingTop: insets.top }]}>
       {!isLandscape && header}
-      <View
-        style={[
-          styles.grass,
-          { paddingLeft: insets.left, paddingBottom: isLandscape ? insets.bottom : 0 },
-        ]}
-      >
+      <View style={[styles.grass, { paddingLeft: insets.left }]}>
         <View testID="board-stage" style={styles.stage} onLayout={onLayout}>
           {viewport && (
             <BoardStage
@@ -137,7 +132,7 @@ export function BoardEditor({
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   row: { flexDirection: 'row' },
-  header: { backgroundColor: colors.background },
+
   grass: { flex: 1, backgroundColor: PITCH_COLORS.grass },
   stage: { flex: 1, overflow: 'hidden' },
   panel: { backgroundColor: colors.surface },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Playback } from '../../../components/board/usePlayback';
 import { AppText } from '../../../components/ui/AppText';
@@ -13,6 +13,9 @@ import { useRunAction } from '../../../hooks/useRunAction';
 import { redoEdit, undoEdit } from '../../../state/editor/editorSession';
 import { useEditorSession, useEditorState } from '../hooks/useEditor';
 import type { OpenSheet } from '../sheets/EditorSheet';
+
+/** Narrower windows have room for one part of the subtitle only. */
+const MIN_FULL_SUBTITLE_WIDTH = 390;
 
 type EditorHeaderProps = {
   /** Puts the title on its own row, for the side panel. */
@@ -39,6 +42,12 @@ export function EditorHeader({
   const runAction = useRunAction();
   const { fields, board, undoStack, redoStack } = useEditorState((state) => state);
   const frameCount = board.frames.length;
+  const frameNumber = Math.min(playback.frameIndex + 1, frameCount);
+  const frameText = t('editor.frames.position', { frameNumber, frameCount });
+  const subtitle =
+    useWindowDimensions().width < MIN_FULL_SUBTITLE_WIDTH
+      ? (status ?? frameText)
+      : `${status ?? t(`common.tacticTypes.${fields.type}`)} · ${frameText}`;
   const replayEdit = (replay: typeof undoEdit): void => {
     playback.stop();
     void runAction(() => replay(session));
@@ -58,11 +67,7 @@ export function EditorHeader({
         ellipsizeMode="head"
         maxFontSizeMultiplier={1.2}
       >
-        {t('editor.subtitle', {
-          type: status ?? t(`common.tacticTypes.${fields.type}`),
-          frameNumber: Math.min(playback.frameIndex + 1, frameCount),
-          frameCount,
-        })}
+        {subtitle}
       </AppText>
     </Touchable>
   );
