@@ -42,6 +42,7 @@ describe('layouts', () => {
     ['empty rows', `${csv.replaceAll('\n', '\n,,\n\n')}\n\n`],
     ['an empty first column', csv.replace(/^/gm, ',')],
     ['no header', rows],
+    ['dashes between the values', rows.replaceAll(',', ' - ')],
     ['a title and no header', `Riverside U12\n${rows}`],
     ['an upper-case header', `JERSEY #,PLAYER NAME,POS.\n${rows}`],
     ['a header in unknown words', `Rugnummer,Speler,Plek\n${rows}`],
@@ -82,10 +83,19 @@ describe('layouts', () => {
     ['Ana Ruiz\nLi Wei', null],
     ['Name\nRuiz, Ana\nWei, Li', null],
     ['Ruiz, Ana\nWei, Li', null],
+    ['- Ana Ruiz\n- Li Wei', null],
     ['7 Ana Ruiz\n8 Li Wei', 7],
     ['Ana Ruiz (#7)\nLi Wei (#8)', 7],
   ])('reads the single column %j', (text, expectedNumber) => {
     expect(parsePlayers(text)[0]).toEqual(['Ana', 'Ruiz', expectedNumber, '']);
+  });
+
+  it('reads names that are listed on one line', () => {
+    expect(parsePlayers('Ana Ruiz, Li Wei, Bo Lee').map(([firstName]) => firstName)).toEqual([
+      'Ana',
+      'Li',
+      'Bo',
+    ]);
   });
 
   it('keeps a player who has one name', () => {
@@ -96,7 +106,7 @@ describe('layouts', () => {
     expect(parsePlayers('Name;No\nTim Hale, Jr.;10')).toEqual([['Tim', 'Hale Jr.', 10, '']]);
   });
 
-  it('keeps the order of a list with a trailing empty column', () => {
+  it('reads two name columns before an empty one', () => {
     expect(parsePlayers('Ana,Ruiz,\nLi,Wei,')[0]).toEqual(['Ana', 'Ruiz', null, '']);
   });
 

@@ -1,4 +1,5 @@
 import { maxBy } from 'es-toolkit/array';
+import { escapeRegExp } from 'es-toolkit/string';
 import Papa from 'papaparse';
 
 import { AppError } from '../../errors/AppError';
@@ -9,9 +10,12 @@ export const MAX_ROSTER_MEGABYTES = 1;
 export const MAX_ROSTER_ROW_COUNT = 500;
 const MAX_COLUMN_COUNT = 100;
 const MAX_TEXT_LENGTH = MAX_ROSTER_MEGABYTES * 1_000_000;
+/** Longer than any field, and bounds the work that one cell causes. */
+const MAX_CELL_LENGTH = 1000;
 const SAMPLE_ROW_COUNT = 20;
+const SAMPLE_TEXT_LENGTH = 20_000;
 /** In order of preference. A tab also stands for a single column. */
-const DELIMITERS = ['\t', ';', ',', '|'] as const;
+const DELIMITERS = ['\t', ';', ',', '|', ' - ', ' – '] as const;
 
 /** rowNumber counts from 1 and includes empty rows, as a spreadsheet does. */
 export type RosterRow = { readonly rowNumber: number; readonly cells: readonly string[] };
@@ -23,18 +27,19 @@ export type RosterTable = {
   readonly columnCount: number;
 };
 
-/** Also removes the ="07" and '07 guards that make a spreadsheet keep leading zeros. */
+/** Also removes a list bullet, and the ="07" and '07 guards that make a spreadsheet keep leading zeros. */
 function cleanCell(text: string): string {
   return text
+    .slice(0, MAX_CELL_LENGTH)
     .replace(/[\u200b\u200e\u200f\u202a-\u202e]/g, '')
     .replace(/\s+/g, ' ')
     .trim()
-    .replace(/^="(.*)"$|^'(?=[\d+])/, '$1');
+    .replace(/^="(.*)"$|^'(?=[\d+])|^[-–•*] /, '$1');
 }
 
 function parseCells(text: string, delimiter: string, preview: number): Papa.ParseResult<string[]> {
   // Papa Parse recognises a quote only directly after the delimiter.
-  const spacedQuotePattern = new RegExp(`(^|[${delimiter}]) +"(?!"[^${delimiter}\\n])`, 'gm');
+  const spacedQuotePattern = new RegExp(`(^|${escapeRegExp(delimiter)}) +"(?!"\\w)`, 'gm');
   return Papa.parse<string[]>(text.replace(spacedQuotePattern, '$1"'), { delimiter, preview });
 }
 
@@ -115,6 +120,13 @@ function findHeader(rows: readonly RosterRow[]): RosterRow | null {
   return isUnknownHeader(firstRow, nextRows.slice(0, 3)) ? firstRow : null;
 }
 
+/** Gives each name its own row when the whole text is one line such as "Ana Ruiz, Li Wei". */
+function splitInlineList(rows: readonly RosterRow[]): readonly RosterRow[] {
+  const names = rows.length === 1 ? (rows[0]?.cells ?? []) : [];
+  const isList = names.length > 1 && names.every((text) => isNameText(text) && text.includes(' '));
+  return isList ? names.map((name, index) => ({ rowNumber: index + 1, cells: [name] })) : rows;
+}
+
 function assertPlainText(text: string): void {
   if (text.length > MAX_TEXT_LENGTH)
     throw new AppError(
@@ -131,8 +143,11 @@ function assertPlainText(text: string): void {
 /** Splits pasted or saved spreadsheet text into rows. Throws an AppError that names the cause. */
 export function readRosterTable(csvText: string): RosterTable {
   assertPlainText(csvText);
-  const text = csvText.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
-  const { data, errors } = parseCells(text, chooseDelimiter(text), 0);
+  const text = csvText
+    .replace(/^\ufeff/, '')
+    .replace(/\r\n?/g, '\n')
+    .trimEnd();
+  const { data, errors } = parseCells(text, chooseDelimiter(text.slice(0, SAMPLE_TEXT_LENGTH)), 0);
   const quoteError = errors.find((error) => error.type === 'Quotes');
   if (quoteError)
     throw new AppError(quoteError.message, 'rosterImport.errors.unclosedQuote', {
@@ -146,7 +161,7 @@ export function readRosterTable(csvText: string): RosterTable {
       'rosterImport.errors.tooManyRows',
       { maxRowCount: MAX_ROSTER_ROW_COUNT },
     );
-  const allRows = filledRows.map(cleanRow);
+  const allRows = splitInlineList(filledRows.map(cleanRow));
   const header = findHeader(allRows);
   const rows = allRows.filter(({ rowNumber }) => rowNumber > (header?.rowNumber ?? 0));
   if (rows.length === 0) throw new AppError('csvText has no data row', 'rosterImport.errors.empty');
