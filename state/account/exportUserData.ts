@@ -1,9 +1,7 @@
-import { omit } from 'es-toolkit/object';
-
 import { toCalendarDate } from '../../domain/dates/calendarDates';
 import { buildFileName } from '../../exports/buildFileName';
 import type { Member, Membership, Workspace } from '../../schemas/account';
-import { COLLECTION_NAMES } from '../../schemas/collections';
+import { COLLECTION_NAMES, type SyncedRecord } from '../../schemas/collections';
 import type { AppStore } from '../AppState';
 import { selectEntitlement } from '../subscription/subscriptionSelectors';
 import { requireAccount } from './requireAccount';
@@ -17,6 +15,15 @@ type ExportedWorkspace = Workspace &
     readonly records: object;
   };
 
+function removeVersions({
+  creationVersion,
+  fieldVersions,
+  seenVersions,
+  ...fields
+}: SyncedRecord): object {
+  return fields;
+}
+
 async function exportWorkspace(
   store: AppStore,
   { workspace, member }: Membership,
@@ -25,9 +32,7 @@ async function exportWorkspace(
   await Promise.all(repository.listStatMatchIds().map((id) => repository.loadStats(id)));
   const records = COLLECTION_NAMES.map((name) => [
     name,
-    repository
-      .listEntries(name)
-      .map(({ record }) => omit(record, ['creationVersion', 'fieldVersions', 'seenVersions'])),
+    repository.listEntries(name).map(({ record }) => removeVersions(record)),
   ]);
   return {
     ...workspace,
