@@ -1,5 +1,6 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, render } from '@testing-library/react-native';
+import { delay } from 'es-toolkit/promise';
 import { useEffect, type ReactElement } from 'react';
 
 import { AppRoot } from '../../navigation/AppRoot';
@@ -37,17 +38,29 @@ export function flushUpdates(): Promise<void> {
   return act(async () => {});
 }
 
+/** The tab view and lists set state from a timer shortly after they mount. */
+const MOUNT_TIMER_MS = 40;
+
+export function waitForMountTimers(): Promise<void> {
+  return act(() => delay(MOUNT_TIMER_MS));
+}
+
 export async function renderStore<Store extends AppStore>(
   store: Store,
 ): Promise<RenderedApp<Store>> {
   const navigationRef = createNavigationContainerRef<RootRoutes>();
   const { unmount } = render(<RunningApp store={store} navigationRef={navigationRef} />);
   await flushUpdates();
+  await waitForMountTimers();
   return {
     store,
     services: store.services,
-    navigate: (name, params) =>
-      act(async () => navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, params } })),
+    async navigate(name, params) {
+      await act(async () =>
+        navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, params } }),
+      );
+      await waitForMountTimers();
+    },
     getRouteName: () => navigationRef.getCurrentRoute()?.name,
     async relaunch() {
       await flushUpdates();

@@ -17,5 +17,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
 
+// Animated then jumps to its end value, and schedules no frames.
+jest.spyOn(require('react-native').Platform, 'isDisableAnimations', 'get').mockReturnValue(true);
+
 require('react-native-reanimated').setUpTests();
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+import { waitForMountTimers } from './renderApp';
+
 function getLast<Element>(elements: Element[]): Element {
   return elements.at(-1) as Element;
 }
@@ -8,15 +10,18 @@ function getLast<Element>(elements: Element[]): Element {
 export async function pressButton(name: string | RegExp): Promise<void> {
   const button = getLast(await screen.findAllByRole('button', { name }));
   await act(async () => void fireEvent.press(button));
+  await waitForMountTimers();
 }
 
 export async function pressText(text: string | RegExp): Promise<void> {
   const element = getLast(await screen.findAllByText(text));
   await act(async () => void fireEvent.press(element));
+  await waitForMountTimers();
 }
 
 export async function openTab(name: string): Promise<void> {
   await act(async () => void fireEvent.press(screen.getByTestId(`tab-${name}`)));
+  await waitForMountTimers();
 }
 
 export async function enterText(label: string | RegExp, text: string): Promise<void> {
@@ -34,4 +39,5 @@ export async function pickDate(label: string, text: string): Promise<void> {
 export async function answerDialog(name: string): Promise<void> {
   const button = within(await screen.findByTestId('confirm-dialog')).getByRole('button', { name });
   await act(async () => void fireEvent.press(button));
+  await waitForMountTimers();
 }
