@@ -2,7 +2,9 @@ import { minBy } from 'es-toolkit/array';
 
 import { MAX_OBJECT_LABEL_LENGTH, type Board } from '../../schemas/board';
 import type { Player } from '../../schemas/collections';
+import { isGoalkeeperPosition } from '../teams/isGoalkeeperPosition';
 import { getShortName } from '../teams/playerNames';
+import { shortenText } from '../text/shortenText';
 import { listPlayerPositions, type PlayerPosition } from './boardQueries';
 import type { Side } from './formations';
 import { labelObjects } from './objectEdits';
@@ -11,7 +13,6 @@ export type SquadPlayer = Pick<Player, 'id' | 'firstName' | 'lastName' | 'number
 /** By the id of the board object that the player fills. */
 export type PlayersByPositionId = Readonly<Record<string, SquadPlayer>>;
 
-const GOALKEEPER_PATTERN = /^(gk|g)\b|goal|keeper/i;
 /** Depth runs from 0 (defence) to 1 (attack). The first matching pattern applies. */
 const DEPTH_PATTERNS = [
   { pattern: /mid|^(m|mf|[lrc]?[da]?m)\b/i, depth: 0.5 },
@@ -20,7 +21,7 @@ const DEPTH_PATTERNS = [
 ];
 
 function isGoalkeeper({ position, number }: SquadPlayer): boolean {
-  return position === '' ? number === 1 : GOALKEEPER_PATTERN.test(position);
+  return position === '' ? number === 1 : isGoalkeeperPosition(position);
 }
 
 /** The lower the result, the better the player suits the position. */
@@ -62,10 +63,7 @@ export function assignPlayers(
 
 export function labelPlayers(board: Board, playersByPositionId: PlayersByPositionId): Board {
   const labels = Object.entries(playersByPositionId).map(([id, player]) => {
-    // A cut between the halves of a surrogate pair would leave invalid text.
-    const label = getShortName(player)
-      .slice(0, MAX_OBJECT_LABEL_LENGTH)
-      .replace(/[\ud800-\udbff]$/, '');
+    const label = shortenText(getShortName(player), MAX_OBJECT_LABEL_LENGTH);
     return [id, { label, number: player.number }] as const;
   });
   return labelObjects(board, Object.fromEntries(labels));

@@ -10,7 +10,7 @@ import {
 import { isSamePosition } from './points';
 import { reconcileBoard } from './reconcileBoard';
 
-export const DEFAULT_FRAME_DURATION_MS = 1200;
+const DEFAULT_FRAME_DURATION_MS = 1200;
 const MAX_CACHE_SIZE = 200;
 
 /** In order of last use, oldest first. */

@@ -8,20 +8,19 @@ type SidelineOptions = {
   /** The players who are on the pitch. */
   readonly players: readonly SquadPlayer[];
   readonly goalkeeperId: string | null;
-  readonly playersPerSide: number;
+
   /** The match's formation, and the position on it of each starter. */
-  readonly formationBoard: Board | null;
+  readonly formationBoard: Board;
   readonly positionIdByPlayerId: Readonly<Record<string, string>>;
 };
 
 /** Starters keep their line-up positions, substitutes take the vacated ones, and the rest go. */
 export function buildSidelineBoard(options: SidelineOptions): Board {
-  const { players, goalkeeperId, playersPerSide, formationBoard, positionIdByPlayerId } = options;
-  const isFormationUsable =
-    formationBoard && listPlayerPositions(formationBoard).length >= players.length;
+  const { players, goalkeeperId, formationBoard, positionIdByPlayerId } = options;
+  const isFormationUsable = listPlayerPositions(formationBoard).length >= players.length;
   const board = isFormationUsable
     ? { ...formationBoard, frames: [{ ...getFrame(formationBoard, 0), movements: {} }] }
-    : createFormationBoard(getDefaultFormation(Math.max(playersPerSide, players.length)));
+    : createFormationBoard(getDefaultFormation(players.length));
   const positions = listPlayerPositions(board);
 
   const fixed: Record<string, SquadPlayer> = {};

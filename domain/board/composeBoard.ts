@@ -63,7 +63,7 @@ function resolveKey(
   return { id, position };
 }
 
-function placeObjects(script: BoardScript, composition: Composition): Board {
+function insertScriptObjects(script: BoardScript, composition: Composition): Board {
   return editBoard(createEmptyBoard(), (draft) => {
     const insert = (object: NewBoardObject, point: Point, rotation = 0): string =>
       insertObject(draft, 0, object, { ...point, rotation });
@@ -134,7 +134,7 @@ function applyMove(
  */
 export function composeBoard(settings: PitchSettings, script: BoardScript): Board {
   const composition = { layout: createPitchLayout(settings), idsByKey: new Map<string, string>() };
-  let board = placeObjects(script, composition);
+  let board = insertScriptObjects(script, composition);
   script.steps?.forEach(({ moves, durationMs }, frameIndex) => {
     board = addFrame(board);
     if (durationMs) board = setFrameDuration(board, frameIndex, durationMs);

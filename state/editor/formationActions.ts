@@ -13,7 +13,7 @@ import { editFields, type EditorSession } from './editorSession';
  * Places a formation, with the names of `squad` unless that is empty. An empty marked pitch takes
  * the markings of the formation's format.
  */
-export function placeFormation(
+export function insertFormation(
   session: EditorSession,
   formation: Formation,
   side: Side | 'both',

@@ -1,10 +1,10 @@
 import { compact } from 'es-toolkit/array';
 
 import { PITCH_COLORS } from '../../constants/theme';
-import { parseBoard, serializeBoard } from '../../domain/board/boardCodec';
+import { parseBoardOrEmpty, serializeBoard } from '../../domain/board/boardCodec';
 import { buildSidelineBoard } from '../../domain/board/buildSidelineBoard';
-import { getMarkingsForPlayerCount } from '../../domain/board/formations';
 import { pickOpponentColor } from '../../domain/board/pickOpponentColor';
+import { resolveFormation } from '../../domain/lineups/lineupFormation';
 import type { AppStore } from '../AppState';
 import { selectTactic } from '../library/tacticSelectors';
 import { createEditorSession, type EditorSession } from './editorSession';
@@ -23,14 +23,15 @@ export function openSidelineSession(
 ): EditorSession {
   const state = store.getState();
   const match = state.records.matches.get(matchId);
-  const formation = selectTactic(state, match?.formationTacticId ?? null);
-  const playersPerSide = match?.playersPerSide ?? playerIds.length;
+  const formation = resolveFormation(
+    match ?? { formationTacticId: null, playersPerSide: playerIds.length },
+    selectTactic(state, match?.formationTacticId ?? null),
+  );
   const board = buildSidelineBoard({
     players: compact(playerIds.map((id) => state.records.players.get(id))),
     goalkeeperId,
-    playersPerSide,
-    formationBoard: formation ? parseBoard(formation.board) : null,
-    positionIdByPlayerId: match?.positionIdByPlayerId ?? {},
+    formationBoard: parseBoardOrEmpty(formation.board),
+    positionIdByPlayerId: match && !formation.isFallback ? match.positionIdByPlayerId : {},
   });
   const homeColor = state.records.teams.get(teamId)?.kitColor ?? PITCH_COLORS.home;
   return createEditorSession({
@@ -38,8 +39,8 @@ export function openSidelineSession(
     type: 'matchTactic',
     tags: [],
     notes: '',
-    pitch: 'full',
-    markings: getMarkingsForPlayerCount(playersPerSide),
+    pitch: formation.pitch,
+    markings: formation.markings,
     homeColor,
     awayColor: pickOpponentColor(homeColor),
     board: serializeBoard(board),

@@ -65,7 +65,7 @@ function applySelection(session: EditorSession, { objectId, role }: HitTarget): 
 }
 
 /** `point` is a board point. */
-export function placeObject(
+export function addToolObject(
   session: EditorSession,
   tool: PlacementTool,
   point: Point,
@@ -112,11 +112,11 @@ export function applyTap(
     .board.objects.some(({ id, kind }) => id === target?.objectId && kind === 'player');
   const boardPoint = toBoardPoint(layout, target?.anchor ?? clampToPitch(layout, point));
   if (tool === 'ball' && isPlayer)
-    placeObject(session, tool, getPointAtFeet(layout, boardPoint, { x: 0.5, y: 0.499 }));
+    addToolObject(session, tool, getPointAtFeet(layout, boardPoint, { x: 0.5, y: 0.499 }));
   else if (target) applySelection(session, target);
   else if (selection.objectIds.length > 0) session.setState({ selection: EMPTY_SELECTION });
   else if (tool === 'text') return boardPoint;
-  else placeObject(session, tool, boardPoint);
+  else addToolObject(session, tool, boardPoint);
   return null;
 }
 

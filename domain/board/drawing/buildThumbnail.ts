@@ -42,7 +42,7 @@ function listContentPoints(objects: Board['objects'], frame: Frame, layout: Pitc
 }
 
 /** Returns the start of a range of `length` around `center`, within 0..limit where it fits. */
-function placeRange(center: number, length: number, limit: number): number {
+function computeRangeStart(center: number, length: number, limit: number): number {
   return length >= limit
     ? (limit - length) / 2
     : clampValue(center - length / 2, 0, limit - length);
@@ -51,8 +51,8 @@ function placeRange(center: number, length: number, limit: number): number {
 function fitBounds(layout: PitchLayout, center: Point, width: number, aspectRatio: number): Bounds {
   const height = width / aspectRatio;
   return {
-    x: placeRange(center.x, width, layout.width),
-    y: placeRange(center.y, height, layout.height),
+    x: computeRangeStart(center.x, width, layout.width),
+    y: computeRangeStart(center.y, height, layout.height),
     width,
     height,
   };

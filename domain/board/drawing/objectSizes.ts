@@ -1,4 +1,5 @@
 import type { BoardObject, PlayerObject, Point } from '../../../schemas/board';
+import { shortenText } from '../../text/shortenText';
 import {
   BALL_RADIUS,
   PITCH_WIDTH,
@@ -27,10 +28,7 @@ export function measureCaption(text: string, fontSize: number): Size {
 }
 
 export function getPlayerCaption({ label = '' }: PlayerObject): string {
-  const characters = [...label];
-  return characters.length > MAX_PLAYER_LABEL_LENGTH
-    ? `${characters.slice(0, MAX_PLAYER_LABEL_LENGTH - 1).join('')}…`
-    : label;
+  return shortenText(label, MAX_PLAYER_LABEL_LENGTH);
 }
 
 /** Returns the size of the object's body on the canvas, before its own rotation. */

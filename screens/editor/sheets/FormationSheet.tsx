@@ -26,7 +26,7 @@ import type { TeamColors } from '../../../domain/board/drawing/objectShapes';
 import { useAppState, useAppStore } from '../../../hooks/useAppStore';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { applyBoardEdit } from '../../../state/editor/editorSession';
-import { placeFormation } from '../../../state/editor/formationActions';
+import { insertFormation } from '../../../state/editor/formationActions';
 import { selectRoster, selectTeams } from '../../../state/teams/teamSelectors';
 import { useEditorSession, useEditorState } from '../hooks/useEditor';
 import type { SheetProps } from './EditorSheet';
@@ -138,7 +138,7 @@ export function FormationSheet({ onClose }: SheetProps): ReactElement {
               formation={formation}
               side={namedSide}
               colors={fields}
-              onPress={() => finish(() => placeFormation(session, formation, side, squad))}
+              onPress={() => finish(() => insertFormation(session, formation, side, squad))}
             />
           ),
         )}

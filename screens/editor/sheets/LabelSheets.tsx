@@ -12,7 +12,7 @@ import { MAX_OBJECT_LABEL_LENGTH, type Point } from '../../../schemas/board';
 import { createOptionalTextSchema, createRequiredTextSchema } from '../../../schemas/primitives';
 import { playerFieldsSchema } from '../../../schemas/teams';
 import { selectSelectedObjects } from '../../../state/editor/editorSession';
-import { placeObject } from '../../../state/editor/touchActions';
+import { addToolObject } from '../../../state/editor/touchActions';
 import { useBoardEdit, useEditorSession, useEditorState } from '../hooks/useEditor';
 import type { SheetProps } from './EditorSheet';
 
@@ -65,7 +65,7 @@ export function NewTextSheet({
     <FormSheet
       title={t('editor.label.addText')}
       form={form}
-      onSubmit={({ label }) => void runAction(() => placeObject(session, 'text', point, label))}
+      onSubmit={({ label }) => void runAction(() => addToolObject(session, 'text', point, label))}
       onClose={onClose}
     >
       <FormTextField control={form.control} name="label" label={t('editor.label.text')} autoFocus />
