@@ -138,13 +138,13 @@ export function buildMatchReportContent(
       data: { kind: 'shots', intervals: [...shotIntervals] },
     });
   }
+  if (report.summary.hasMinutes) sections.push(...buildTimelineSections(fixture, report, context));
   sections.push(
     ...buildTableSections(
       { title: t('statistics.players'), nameHeading: t('documents.columns.player'), columns, rows },
       t,
     ),
   );
-  if (report.summary.hasMinutes) sections.push(...buildTimelineSections(fixture, report, context));
   if (review) sections.push(...buildCoachingSections(t('documents.match.review'), review, context));
   return { ...describeFixture(fixture, context), sections };
 }
