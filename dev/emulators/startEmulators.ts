@@ -14,7 +14,7 @@ import { getFunctionsUrl, LOOPBACK_HOST, PROJECT_ID, type EmulatorPorts } from '
 import { SetupError } from './SetupError';
 import { startMailInbox } from './startMailInbox';
 
-export const ROOT_DIRECTORY = path.join(__dirname, '../..');
+const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const EMULATOR_LOG_PATH = path.join(ROOT_DIRECTORY, 'dev/.cache/emulators.log');
 
 const PREREQUISITES = {
