@@ -16,6 +16,8 @@ export type BillingStatus = {
   readonly offers: readonly SubscriptionOffer[];
   /** The current purchases of the device's store account. */
   readonly receipts: readonly Receipt[];
+  /** The receipts that still need finishPurchase. The App Store reports its own through subscribe. */
+  readonly unfinishedReceipts: readonly Receipt[];
   readonly hasPendingPurchase: boolean;
 };
 

@@ -25,6 +25,10 @@ const OUTCOME_BY_ERROR_CODE: Readonly<Record<string, PurchaseOutcome>> = {
   [ErrorCode.Pending]: { status: 'pending' },
 };
 
+function getErrorCode(error: unknown): string {
+  return (error as { code?: string }).code ?? '';
+}
+
 async function fetchSubscriptions(productIds: readonly string[]): Promise<ProductSubscription[]> {
   // initConnection returns at once when it is already connected.
   await initConnection();
@@ -33,7 +37,22 @@ async function fetchSubscriptions(productIds: readonly string[]): Promise<Produc
   return sortBy(products, [(product) => productIds.indexOf(product.id)]);
 }
 
-/** The result of requestPurchase arrives through listeners. */
+function isUnacknowledged(purchase: Purchase): boolean {
+  return 'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid === false;
+}
+
+/** Play answers a repeated purchase with an error, and the App Store with the existing purchase. */
+async function recoverOwnedPurchase(error: unknown): Promise<Purchase> {
+  if (getErrorCode(error) !== ErrorCode.AlreadyOwned) throw error;
+  const [purchase] = await getAvailablePurchases();
+  if (!purchase) throw error;
+  return purchase;
+}
+
+/**
+ * The result arrives through the listeners, except for a transaction that iOS has reported before,
+ * which only requestPurchase returns.
+ */
 async function requestSubscription(
   product: ProductSubscription,
   accountToken: string,
@@ -43,10 +62,10 @@ async function requestSubscription(
   const listeners: { remove(): void }[] = [];
   try {
     return await new Promise<Purchase>((resolve, reject) => {
-      listeners.push(
-        purchaseUpdatedListener((purchase) => purchase.productId === sku && resolve(purchase)),
-        purchaseErrorListener(reject),
-      );
+      const handlePurchase = (purchase: Purchase): void => {
+        if (SUBSCRIPTION_PRODUCT_IDS.includes(purchase.productId)) resolve(purchase);
+      };
+      listeners.push(purchaseUpdatedListener(handlePurchase), purchaseErrorListener(reject));
       requestPurchase({
         type: 'subs',
         request: {
@@ -57,7 +76,7 @@ async function requestSubscription(
             subscriptionOffers: [{ sku, offerToken }],
           },
         },
-      }).catch(reject);
+      }).then((result) => [result ?? []].flat().forEach(handlePurchase), reject);
     });
   } finally {
     for (const listener of listeners) listener.remove();
@@ -88,6 +107,7 @@ export function createStoreBilling(legalUrls: LegalUrls): Billing {
       return {
         offers: products.flatMap((product) => toSubscriptionOffer(product) ?? []),
         receipts: listReceipts(purchases),
+        unfinishedReceipts: listReceipts(purchases.filter(isUnacknowledged)),
         hasPendingPurchase: purchases.some((purchase) => purchase.purchaseState === 'pending'),
       };
     },
@@ -96,12 +116,14 @@ export function createStoreBilling(legalUrls: LegalUrls): Billing {
       if (!product) throw new Error(`The store has no productId "${productId}"`);
       isPurchasing = true;
       try {
-        const purchase = await requestSubscription(product, accountToken);
+        const purchase = await requestSubscription(product, accountToken).catch(
+          recoverOwnedPurchase,
+        );
         return purchase.purchaseState === 'pending'
           ? { status: 'pending' }
           : { status: 'purchased', receipt: registerPurchase(purchase) };
       } catch (error) {
-        const outcome = OUTCOME_BY_ERROR_CODE[(error as { code?: string }).code ?? ''];
+        const outcome = OUTCOME_BY_ERROR_CODE[getErrorCode(error)];
         if (!outcome) throw error;
         return outcome;
       } finally {

@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import { delay } from 'es-toolkit/promise';
 
 import type { Receipt } from '../../schemas/entitlement';
@@ -57,6 +58,7 @@ export function createFakeBilling(): FakeBilling {
       return {
         offers: OFFERS,
         receipts: billing.receipts,
+        unfinishedReceipts: difference(billing.receipts, billing.finishedReceipts),
         hasPendingPurchase: pendingReceipt !== null,
       };
     },

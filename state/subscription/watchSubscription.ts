@@ -14,9 +14,11 @@ async function checkEntitlement(store: AppStore): Promise<void> {
   if (!account || !isOnline) return;
   if (isEntitlementCheckDue(store.getState().subscription, store.services.clock.getTime()))
     await refreshEntitlement(store);
-  if (selectEntitlement(store.getState())?.active) return;
-  // A purchase is still unverified when the app was killed or the server was down as it completed.
-  for (const receipt of (await store.services.billing.getStatus()).receipts)
+  // A purchase can be interrupted before the server has verified it, or after that and before
+  // finishPurchase, in which case the entitlement is active and Play would refund it.
+  const { receipts, unfinishedReceipts } = await store.services.billing.getStatus();
+  const isActive = selectEntitlement(store.getState())?.active;
+  for (const receipt of isActive ? unfinishedReceipts : receipts)
     await redeemReceipt(store, receipt);
 }
 

@@ -69,6 +69,18 @@ it('verifies an unfinished purchase when the app returns to the foreground', asy
   expect(app.services.billing.finishedReceipts).toHaveLength(1);
 });
 
+it('finishes a purchase that was interrupted after the plan became active', async () => {
+  const { services } = await openSubscription();
+  jest
+    .spyOn(services.billing, 'finishPurchase')
+    .mockRejectedValueOnce(new AppError('Store is down', 'subscription.errors.storeUnavailable'));
+  await pressButton(/^Subscribe/);
+
+  await act(async () => services.appLifecycle.set(true));
+
+  expect(services.billing.finishedReceipts).toHaveLength(1);
+});
+
 it('says that the store refused the payment', async () => {
   await openSubscription({ script: 'refused' });
 
