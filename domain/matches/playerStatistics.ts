@@ -4,6 +4,8 @@ import {
   type SparseStatistics,
 } from '../../schemas/matchSummary';
 
+type StatisticName = keyof PlayerStatistics;
+
 export function createEmptyStatistics(): PlayerStatistics {
   return {
     secondsPlayed: 0,
@@ -22,11 +24,14 @@ export function createEmptyStatistics(): PlayerStatistics {
   };
 }
 
+/** Mutates `sum`. It visits only the values that `addend` has. */
+export function addStatistics(sum: PlayerStatistics, addend: SparseStatistics): void {
+  for (const name in addend) sum[name as StatisticName] += addend[name as StatisticName] ?? 0;
+}
+
 export function sumStatistics(addends: readonly SparseStatistics[]): PlayerStatistics {
   const sum = createEmptyStatistics();
-  for (const addend of addends) {
-    for (const name of STATISTIC_NAMES) sum[name] += addend[name] ?? 0;
-  }
+  for (const addend of addends) addStatistics(sum, addend);
   return sum;
 }
 

@@ -9,7 +9,7 @@ import {
 } from './computeSeasonStatistics';
 import { listTeamFigures, type Figure } from './figures';
 import { buildPlayerRows, type PlayerRow } from './playerRows';
-import { sumPlayerTotals } from './playerTotals';
+import { createEmptyTotals } from './playerTotals';
 import {
   filterRecordedColumns,
   listLeaders,
@@ -46,7 +46,7 @@ export function buildSeasonReport(
   const playedIds = new Set(statistics.playerTotals.map((entry) => entry.playerId));
   const unusedEntries = listSquad(results, teamPlayers)
     .filter((player) => !playedIds.has(player.id))
-    .map((player) => ({ playerId: player.id, totals: sumPlayerTotals([], player.id) }));
+    .map((player) => ({ playerId: player.id, totals: createEmptyTotals() }));
   const rows = buildPlayerRows([...statistics.playerTotals, ...unusedEntries], players, t);
   return {
     ...statistics,

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { sumBy } from 'es-toolkit/math';
 
 import type { Match } from '../../schemas/collections';
@@ -40,12 +41,14 @@ export function filterResults(
   season: string,
   competition: string | null,
 ): MatchResult[] {
-  const seasonKey = getGroupKey(season);
-  const competitionKey = competition === null ? null : getGroupKey(competition);
+  // A season has many matches and few distinct names.
+  const getKey = memoize(getGroupKey);
+  const seasonKey = getKey(season);
+  const competitionKey = competition === null ? null : getKey(competition);
   return results.filter(
     ({ match }) =>
-      getGroupKey(match.season) === seasonKey &&
-      (competitionKey === null || getGroupKey(match.competition) === competitionKey),
+      getKey(match.season) === seasonKey &&
+      (competitionKey === null || getKey(match.competition) === competitionKey),
   );
 }
 

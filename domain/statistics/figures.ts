@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { PlayerStatistics } from '../../schemas/matchSummary';
 import type { SeasonStatistics } from './computeSeasonStatistics';
 import { filterRecordedColumns, formatColumn, type StatisticColumn } from './statisticColumns';
-import type { PlayerTotals } from './playerTotals';
+import { createEmptyTotals, type PlayerTotals } from './playerTotals';
 
 export type Figure = { readonly label: string; readonly value: string };
 
@@ -31,7 +31,7 @@ export function listFigures(
 }
 
 export function listTeamFigures(totals: PlayerStatistics, t: TFunction): Figure[] {
-  return listFigures({ ...totals, appearanceCount: 0, startCount: 0 }, TEAM_COLUMNS, t);
+  return listFigures({ ...createEmptyTotals(), ...totals }, TEAM_COLUMNS, t);
 }
 
 export function listRecordFigures(

@@ -1,11 +1,11 @@
 import { pick } from 'es-toolkit/object';
 
 import type { MatchSummary, PlayerStatistics, SparseStatistics } from '../../schemas/matchSummary';
-import { sumStatistics } from '../matches/playerStatistics';
+import { addStatistics, createEmptyStatistics, sumStatistics } from '../matches/playerStatistics';
 
 export type PlayerTotals = PlayerStatistics & {
-  readonly appearanceCount: number;
-  readonly startCount: number;
+  appearanceCount: number;
+  startCount: number;
 };
 
 const UNTIMED_STATISTIC_NAMES = [
@@ -28,47 +28,41 @@ export function sumTeamStatistics(summaries: readonly MatchSummary[]): PlayerSta
   return sumStatistics(summaries.map((summary) => getRecordedStatistics(summary, summary.totals)));
 }
 
-function hasAppeared(summary: MatchSummary, playerId: string): boolean {
+export function createEmptyTotals(): PlayerTotals {
+  return { ...createEmptyStatistics(), appearanceCount: 0, startCount: 0 };
+}
+
+/** Mutates `totals`. Every player who took part has an entry in summary.statisticsByPlayerId. */
+function addMatchToTotals(totals: PlayerTotals, summary: MatchSummary, playerId: string): void {
   const statistics = summary.statisticsByPlayerId[playerId];
-  return (
-    !!(statistics?.secondsPlayed || statistics?.goalCount || statistics?.assistCount) ||
-    summary.starterIds.includes(playerId) ||
-    summary.substituteIds.includes(playerId)
-  );
+  if (!statistics) return;
+  addStatistics(totals, getRecordedStatistics(summary, statistics));
+  const isStarter = summary.starterIds.includes(playerId);
+  const hasAppeared =
+    isStarter ||
+    summary.substituteIds.includes(playerId) ||
+    !!(statistics.goalCount || statistics.assistCount);
+  if (isStarter) totals.startCount += 1;
+  if (hasAppeared) totals.appearanceCount += 1;
 }
 
 export function sumPlayerTotals(
   summaries: readonly MatchSummary[],
   playerId: string,
 ): PlayerTotals {
-  return {
-    ...sumStatistics(
-      summaries.map((summary) =>
-        getRecordedStatistics(summary, summary.statisticsByPlayerId[playerId] ?? {}),
-      ),
-    ),
-    appearanceCount: summaries.filter((summary) => hasAppeared(summary, playerId)).length,
-    startCount: summaries.filter((summary) => summary.starterIds.includes(playerId)).length,
-  };
+  const totals = createEmptyTotals();
+  for (const summary of summaries) addMatchToTotals(totals, summary, playerId);
+  return totals;
 }
 
 export type PlayerTotalsEntry = { readonly playerId: string; readonly totals: PlayerTotals };
 
 /** Lists the totals of every player whom `summaries` name. */
 export function listPlayerTotals(summaries: readonly MatchSummary[]): PlayerTotalsEntry[] {
-  const summariesByPlayerId = new Map<string, MatchSummary[]>();
+  const totalsByPlayerId: Record<string, PlayerTotals> = {};
   for (const summary of summaries) {
-    for (const playerId of new Set([
-      ...summary.starterIds,
-      ...Object.keys(summary.statisticsByPlayerId),
-    ])) {
-      const playerSummaries = summariesByPlayerId.get(playerId) ?? [];
-      playerSummaries.push(summary);
-      summariesByPlayerId.set(playerId, playerSummaries);
-    }
+    for (const playerId in summary.statisticsByPlayerId)
+      addMatchToTotals((totalsByPlayerId[playerId] ??= createEmptyTotals()), summary, playerId);
   }
-  return Array.from(summariesByPlayerId, ([playerId, playerSummaries]) => ({
-    playerId,
-    totals: sumPlayerTotals(playerSummaries, playerId),
-  }));
+  return Object.entries(totalsByPlayerId).map(([playerId, totals]) => ({ playerId, totals }));
 }
