@@ -1,3 +1,6 @@
+import { pickBy } from 'es-toolkit/object';
+
+import { AppError } from '../../domain/errors/AppError';
 import type { EventFields } from '../../domain/matches/eventForm';
 import { findStartersStat, isControlStat, type Starters } from '../../domain/matches/matchLog';
 import type { DuplicatePair } from '../../domain/matches/repeatedEvents';
@@ -12,18 +15,21 @@ export function addMissedEvent(store: AppStore, matchId: string, fields: EventFi
   writeOpenMatchStats(store, matchId, ({ addStat }) => addStat(fields));
 }
 
+/** Writes only the `fields` that differ from `stat`, so that later edits to the others survive. */
 export function correctEvent(
   store: AppStore,
   stat: MatchStat,
-  changes: Partial<Omit<EventFields, 'type'>>,
+  fields: Partial<Omit<EventFields, 'type'>>,
 ): void {
-  writeOpenMatchStats(store, stat.matchId, ({ transaction, takeRecordedAt }) => {
-    const { period, elapsedSeconds } = { ...stat, ...changes };
+  writeOpenMatchStats(store, stat.matchId, ({ stats, transaction, takeRecordedAt }) => {
+    if (!stats.some(({ id }) => id === stat.id))
+      throw new AppError(`stats/${stat.id} is deleted`, 'common.errors.notFound');
+    const { period, elapsedSeconds } = { ...stat, ...fields };
     const isMoved = period !== stat.period || elapsedSeconds !== stat.elapsedSeconds;
     // A new recordedAt exempts the new time from the limit of an earlier clock adjustment.
     transaction.update('stats', stat, {
-      ...changes,
-      ...(isMoved && { recordedAt: takeRecordedAt() }),
+      ...pickBy(fields, (value, name) => value !== stat[name]),
+      ...(isMoved && { period, elapsedSeconds, recordedAt: takeRecordedAt() }),
     });
   });
 }

@@ -74,6 +74,7 @@ describe('the tap grid', () => {
 
   it('keeps a tap after the app is killed', async () => {
     await openLiveScorebook();
+    match.advanceTime(0, 5);
     await pressButton('Their goal');
     await (await app.relaunch()).navigate('Scorebook', { matchId });
     expect(await screen.findByLabelText('Score 0–1')).toBeOnTheScreen();
@@ -88,6 +89,7 @@ describe('the tap grid', () => {
 
   it('adds the scorer and the assist after the goal', async () => {
     await openLiveScorebook();
+    match.advanceTime(0, 5);
     for (const name of ['Our goal', 'Add scorer', '9 Mateo Álvarez', 'Add assist', '8 Ren Ito'])
       await pressButton(name);
     expect(screen.getByText('1′ Goal · Álvarez, assist Ito')).toBeOnTheScreen();
@@ -160,8 +162,8 @@ describe('a match from kick-off to the report', () => {
   it('is scored by a scorer without a connection', async () => {
     await openScreen('Scorebook');
     await pressButton('Kick off');
-    await pressButton('Our goal');
     await advanceClockTo('45:00', 45);
+    await pressButton('Our goal');
     await pressButton('End half');
     await pressButton('Start 2nd half');
     await advanceClockTo('92:00', 47);
@@ -173,6 +175,13 @@ describe('a match from kick-off to the report', () => {
       status: 'final',
       statistics: { goalsFor: 1, durationSeconds: 92 * 60 },
     });
+  });
+
+  it('records no goal for the second tap of a double tap on Kick off', async () => {
+    await openScreen('Scorebook');
+    await pressButton('Kick off');
+    await pressButton('Their goal');
+    expect(match.live.statistics.goalsAgainst).toBe(0);
   });
 
   it('starts with the players whom the scorer picked', async () => {
@@ -248,15 +257,26 @@ describe('substitutions', () => {
     ]);
   });
 
-  it('applies the fair playing time suggestion with one tap', async () => {
+  async function waitForSuggestion() {
     await openLiveScorebook();
     await pressButton('More options');
     await pressButton('Fair playing time');
     await toggleSwitch('Suggest changes');
     await pressButton('Done');
     await advanceClockTo('Time for a change', 11);
+  }
+
+  it('applies the fair playing time suggestion with one tap', async () => {
+    await waitForSuggestion();
     await pressButton('Swap now');
     expect(match.live.benchIds).toEqual(['u16-2', 'u16-3', 'u16-4', 'u16-5', 'u16-6']);
+  });
+
+  it('applies one suggestion for a double tap', async () => {
+    await waitForSuggestion();
+    await pressButton('Swap now');
+    await pressButton('Swap now');
+    expect(match.live.stats.filter(({ type }) => type === 'substitution')).toHaveLength(5);
   });
 });
 
@@ -328,6 +348,16 @@ describe('the timeline', () => {
     await enterText('Minute', '12');
     await pressButton('Save');
     expect(screen.getByLabelText('12′, Their goal, 0–1')).toBeOnTheScreen();
+  });
+
+  it('adds one event for a double tap on Save', async () => {
+    await openScreen('MatchTimeline', { prepare: recordGoal });
+    await pressButton('Add event');
+    await act(async () => {
+      fireEvent.press(getButton('Save'));
+      fireEvent.press(getButton('Save'));
+    });
+    expect(match.live.statistics.goalsFor).toBe(2);
   });
 
   it('explains a minute that has not been played', async () => {

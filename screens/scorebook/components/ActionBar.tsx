@@ -10,6 +10,7 @@ import { getNextPeriodKind } from '../../../domain/matches/matchTime';
 import { getPeriodName } from '../../../domain/matches/periodNames';
 import { createStylesHook } from '../../../hooks/useTheme';
 import type { Match } from '../../../schemas/collections';
+import { useDoubleTapCheck } from '../hooks/useDoubleTapCheck';
 import { useEventRecorder } from '../hooks/useEventRecorder';
 import { useLiveMatch } from '../hooks/useLiveMatch';
 import { useMatchFlow } from '../hooks/useMatchFlow';
@@ -27,6 +28,7 @@ function usePhaseButtons({ match, onOpenBench, onOpenShootout }: ActionBarProps)
   const { t } = useTranslation();
   const flow = useMatchFlow(match);
   const { record } = useEventRecorder(match.id);
+  const isDoubleTap = useDoubleTapCheck(match.id, 'periodStart');
   const { status, phase, period, benchCount, isLevel, hasShootout } = useLiveMatch(
     match,
     ({ status, clock, benchIds, statistics }) => ({
@@ -38,6 +40,9 @@ function usePhaseButtons({ match, onOpenBench, onOpenShootout }: ActionBarProps)
       hasShootout: statistics.shootout !== null,
     }),
   );
+  function recordGoal(type: 'goal' | 'goalAgainst'): void {
+    if (!isDoubleTap()) record({ type });
+  }
   const bench: ButtonProps = {
     label: t('scorebook.actions.bench', { count: benchCount }),
     icon: 'swap-vertical',
@@ -54,9 +59,9 @@ function usePhaseButtons({ match, onOpenBench, onOpenShootout }: ActionBarProps)
       {
         label: t('scorebook.actions.ourGoal'),
         icon: 'football-outline',
-        onPress: () => record({ type: 'goal' }),
+        onPress: () => recordGoal('goal'),
       },
-      { label: t('scorebook.events.goalAgainst'), onPress: () => record({ type: 'goalAgainst' }) },
+      { label: t('scorebook.events.goalAgainst'), onPress: () => recordGoal('goalAgainst') },
       bench,
     ];
   }

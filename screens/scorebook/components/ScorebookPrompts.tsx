@@ -12,6 +12,7 @@ import { useHapticFeedback } from '../../../hooks/useHapticFeedback';
 import { useRunAction } from '../../../hooks/useRunAction';
 import type { Match } from '../../../schemas/collections';
 import { removeEvent } from '../../../state/scorebook/correctionActions';
+import { useDoubleTapCheck } from '../hooks/useDoubleTapCheck';
 import { useEventRecorder } from '../hooks/useEventRecorder';
 import { useClockValue, useLiveMatch } from '../hooks/useLiveMatch';
 import { usePlayerLookup } from '../hooks/usePlayerLookup';
@@ -92,6 +93,7 @@ export function RotationPrompt({
   const playHaptic = useHapticFeedback();
   const { getName } = usePlayerLookup();
   const { substitute } = useEventRecorder(match.id);
+  const isDoubleTap = useDoubleTapCheck(match.id, 'substitution');
   const liveMatch = useLiveMatch(match, (value) => value);
   const elapsedSeconds = useClockValue(match, (value) => value);
   const { phase, period } = liveMatch.clock;
@@ -121,7 +123,9 @@ export function RotationPrompt({
       actions={[
         {
           label: t('scorebook.rotation.apply'),
-          onPress: () => substitute(pairSubstitutions(outgoingIds, incomingIds)),
+          onPress() {
+            if (!isDoubleTap()) substitute(pairSubstitutions(outgoingIds, incomingIds));
+          },
         },
       ]}
     />

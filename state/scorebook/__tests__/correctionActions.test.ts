@@ -10,6 +10,7 @@ import {
   correctEvent,
   correctPeriodEnd,
   correctStarters,
+  removeEvent,
 } from '../correctionActions';
 import { enterResult } from '../enterResult';
 
@@ -71,6 +72,19 @@ describe('corrections at 93:10, after a first half of 47:00', () => {
     const goal = match.recordEvent('goal', 9);
     correctEvent(match.store, goal, parseForm({ isOwnGoal: true }, goal).data);
     expect(match.getStatistics(9).goalCount).toBe(0);
+  });
+
+  it('keeps an assist that was added while the form was open', () => {
+    const goal = match.recordEvent('goal', 9);
+    correctEvent(match.store, goal, { assistPlayerId: 'u16-8' });
+    correctEvent(match.store, goal, parseForm({ playerId: 'u16-7' }, goal).data);
+    expect(match.describeTimeline()).toContain('90+4′ Goal Moreau, assist Ito');
+  });
+
+  it('refuses to correct an event that was removed while the form was open', () => {
+    const goal = match.recordEvent('goal');
+    removeEvent(match.store, goal);
+    expect(() => correctEvent(match.store, goal, { playerId: 'u16-7' })).toThrow(/is deleted/);
   });
 
   it('moves an event past an earlier clock correction', () => {
