@@ -32,7 +32,11 @@ export function buildLineup(
   const positions = listPlayerPositions(parseBoardOrEmpty(formation.board));
   const starters = fields.lineup.flatMap((id) => squad.find((player) => player.id === id) ?? []);
   const goalkeeper = starters.find((player) => player.id === fields.goalkeeperId);
-  const outfieldPlayers = starters.filter((player) => player !== goalkeeper);
+  // The surplus is cut before positioning, so that a role without access to the formation's tactic
+  // gets the same starters.
+  const outfieldPlayers = starters
+    .filter((player) => player !== goalkeeper)
+    .slice(0, positions.length - 1);
   const positionIds = formation.isFallback ? {} : fields.positionIdByPlayerId;
   const positionedPlayers = positions.map((position, index) =>
     index === 0

@@ -30,13 +30,16 @@ export function countHomePlayers(tactic: Pick<Tactic, 'board'>): number {
   return listPlayerPositions(parseBoardOrEmpty(tactic.board)).length;
 }
 
-/** `tactic` is the one that match.formationTacticId names, if it is available. */
+/**
+ * `tactic` is the one that match.formationTacticId names, if it is available. A tactic drawn on a
+ * part of the pitch is stretched over the full one, which has room for the players' names.
+ */
 export function resolveFormation(
   { formationTacticId, playersPerSide }: Pick<Match, 'formationTacticId' | 'playersPerSide'>,
   tactic: Tactic | undefined,
 ): LineupFormation {
   if (tactic && countHomePlayers(tactic) === playersPerSide)
-    return { ...tactic, isFallback: false };
+    return { ...tactic, pitch: 'full', isFallback: false };
   const chosenFormation = listStandardFormations(playersPerSide).find(
     (formation) => getStandardFormationId(formation) === formationTacticId,
   );

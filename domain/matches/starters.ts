@@ -1,42 +1,44 @@
 import { difference, intersection, without } from 'es-toolkit/array';
 
-import type { Attendance, Match, Player } from '../../schemas/collections';
+import type { Attendance } from '../../schemas/collections';
+import { listStarters, toLineupFields, type Lineup } from '../lineups/lineup';
 import { listPresentPlayerIds } from '../schedule/attendance';
+import { isGoalkeeperPosition } from '../teams/isGoalkeeperPosition';
 import type { Starters } from './matchLog';
 
-type PlannedLineup = Pick<Match, 'lineup' | 'bench' | 'goalkeeperId' | 'playersPerSide'>;
-
-const GOALKEEPER_POSITION_PATTERN = /^(gk|g|goalkeeper|goalie|keeper)$/i;
-
-/** A player's attendance decides. Without one, the coach's squad does, or else the whole roster. */
-function listSquad(
-  match: PlannedLineup,
-  roster: readonly Player[],
-  attendance: Attendance | undefined,
-): Player[] {
+/** A player's attendance decides. Without one, the coach's selection does. */
+function listSquadIds(lineup: Lineup, attendance: Attendance | undefined): string[] {
   const presentIds = attendance ? listPresentPlayerIds(attendance) : [];
-  const plannedIds = [...match.lineup, ...match.bench];
-  return roster.filter(({ id }) => {
-    if (attendance?.statusByPlayerId[id]) return presentIds.includes(id);
-    return match.bench.length === 0 || plannedIds.includes(id);
-  });
+  return [...listStarters(lineup), ...lineup.bench, ...lineup.unselected]
+    .filter((player) =>
+      attendance?.statusByPlayerId[player.id]
+        ? presentIds.includes(player.id)
+        : !lineup.unselected.includes(player),
+    )
+    .map((player) => player.id);
 }
 
-/** Proposes the coach's line-up or, without one, the first players of `roster`. */
-export function proposeStarters(
-  match: PlannedLineup,
-  roster: readonly Player[],
-  attendance: Attendance | undefined,
-): Starters {
-  const squad = listSquad(match, roster, attendance);
-  const squadIds = squad.map((player) => player.id);
-  const candidateIds = match.lineup.length > 0 ? intersection(match.lineup, squadIds) : squadIds;
-  const lineup = candidateIds.slice(0, match.playersPerSide);
-  const starters = squad.filter(({ id }) => lineup.includes(id));
-  const goalkeeper =
-    starters.find(({ id }) => id === match.goalkeeperId) ??
-    starters.find(({ position }) => GOALKEEPER_POSITION_PATTERN.test(position));
-  return { lineup, bench: difference(squadIds, lineup), goalkeeperId: goalkeeper?.id ?? null };
+function pickDefaultStarters(lineup: Lineup, squadIds: readonly string[]): Omit<Starters, 'bench'> {
+  const starterIds = squadIds.slice(0, lineup.slots.length);
+  const goalkeeper = [...lineup.bench, ...lineup.unselected].find(
+    ({ id, position }) => starterIds.includes(id) && isGoalkeeperPosition(position),
+  );
+  return { lineup: starterIds, goalkeeperId: goalkeeper?.id ?? null };
+}
+
+/** Proposes the present players of `lineup` or, when it has no starter, the first of its squad. */
+export function proposeStarters(lineup: Lineup, attendance: Attendance | undefined): Starters {
+  const squadIds = listSquadIds(lineup, attendance);
+  const planned =
+    listStarters(lineup).length > 0
+      ? toLineupFields(lineup)
+      : pickDefaultStarters(lineup, squadIds);
+  const starterIds = intersection(planned.lineup, squadIds);
+  return {
+    lineup: starterIds,
+    bench: difference(squadIds, starterIds),
+    goalkeeperId: starterIds.find((id) => id === planned.goalkeeperId) ?? null,
+  };
 }
 
 /** Moves playerId to the line-up, to the bench, or out of the squad. */

@@ -54,6 +54,8 @@ export const match = {
     start: 'Start',
     startPlayer: 'Start {{name}}',
     started: 'The match has kicked off. Minutes follow the scorebook, not changes made here.',
+    resultSaved:
+      'The result is already saved. For changes here to count as appearances, reopen the match in the scorebook and save it again.',
     scorerHint: 'You can pick the starters in the scorebook before kick-off.',
     select: 'Add {{name}} to the bench',
     deselect: 'Leave {{name}} out',

@@ -61,7 +61,7 @@ function LineupEditor({
   const runAction = useRunAction();
   const playHaptic = useHapticFeedback();
   const formation = useAppState((state) => selectFormation(state, match));
-  const hasStarted = useAppState((state) => state.matchSummaries.has(match.id));
+  const summary = useAppState((state) => state.matchSummaries.get(match.id));
   const [slotIndex, setSlotIndex] = useState<number | null>(null);
   const starterCount = listStarters(lineup).length;
   const emptySlotIndex = lineup.slots.findIndex((slot) => !slot.player);
@@ -116,7 +116,10 @@ function LineupEditor({
   return (
     <>
       <LineupTools match={match} formationName={formation.name} />
-      {hasStarted && <Notice message={t('match.lineup.started')} />}
+      {summary?.hasMinutes && <Notice message={t('match.lineup.started')} />}
+      {summary?.status === 'final' && !summary.hasMinutes && (
+        <Notice message={t('match.lineup.resultSaved')} />
+      )}
       {formation.isFallback && <Notice tone="warning" message={t('match.lineup.fallback')} />}
       <LineupPitch
         formation={formation}

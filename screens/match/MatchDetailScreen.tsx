@@ -56,7 +56,7 @@ function MatchDetail({ match, event, team, canManage }: MatchContext): ReactElem
   return (
     <ScreenLayout
       header={<BackHeader actions={menuButton} />}
-      footer={(!event.isCancelled || summary) && footer}
+      footer={(!event.isCancelled || status !== 'scheduled') && footer}
     >
       <PageTitle
         label={[match.competition, match.season, t(`common.venues.${match.homeAway}`)]
@@ -64,7 +64,9 @@ function MatchDetail({ match, event, team, canManage }: MatchContext): ReactElem
           .join(' · ')}
         title={getEventTitle(t, event, match, team.name)}
       />
-      {summary && <ScoreCard match={match} team={team} summary={summary} />}
+      {summary && status !== 'scheduled' && (
+        <ScoreCard match={match} team={team} summary={summary} />
+      )}
       <EventFacts event={event} />
       <RowGroup>
         <ListRow

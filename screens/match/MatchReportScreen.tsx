@@ -18,6 +18,7 @@ import { BackHeader } from '../../components/ui/ScreenHeader';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { Section } from '../../components/ui/Section';
 import { buildShotChart } from '../../domain/charts/buildShotChart';
+import { getMatchStatus } from '../../domain/matches/matchLog';
 import { buildMatchReport } from '../../domain/statistics/buildMatchReport';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import { useMatchStats } from '../../hooks/useMatchStats';
@@ -122,7 +123,8 @@ export function MatchReportScreen({
   const context = useMatchContext(matchId);
   const stats = useMatchStats(matchId);
   if (!context) return <MissingRecordScreen />;
-  if (stats && stats.length > 0) return <MatchReport {...context} stats={stats} />;
+  if (stats && getMatchStatus(stats) !== 'scheduled')
+    return <MatchReport {...context} stats={stats} />;
   return (
     <ScreenLayout header={<BackHeader title={t('match.report.title')} />}>
       {stats ? (

@@ -1,9 +1,11 @@
 import { range } from 'es-toolkit/math';
 
 import { AppError } from '../../domain/errors/AppError';
+import { toLineupFields } from '../../domain/lineups/lineup';
 import type { MatchResult } from '../../schemas/matchResult';
 import type { StatType } from '../../schemas/stats';
 import type { AppStore } from '../AppState';
+import { selectLineup } from '../matches/lineupSelectors';
 import { writeOpenMatchStats, UNTIMED, type StatDraft } from './writeStats';
 
 const RESULT_TYPES: readonly StatType[] = [
@@ -26,7 +28,7 @@ export function enterResult(store: AppStore, matchId: string, result: MatchResul
     for (const stat of previousStats) transaction.delete('stats', stat);
 
     const ownGoals = previousStats.filter((stat) => stat.type === 'goalAgainst' && stat.isOwnGoal);
-    const { lineup, bench, goalkeeperId } = match;
+    const { lineup, bench, goalkeeperId } = toLineupFields(selectLineup(store.getState(), match));
     const drafts: StatDraft[] = [
       ...result.goals.map((goal): StatDraft => ({ type: 'goal', ...goal })),
       ...range(result.goalsAgainst).map((index): StatDraft => ({

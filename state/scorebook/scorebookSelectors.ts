@@ -5,8 +5,9 @@ import type { Match, MatchStat } from '../../schemas/collections';
 import { selectActor } from '../account/accountSelectors';
 import type { AppState } from '../AppState';
 import { createSelector } from '../createSelector';
+import { selectLineup } from '../matches/lineupSelectors';
 import { selectAttendance } from '../schedule/attendanceSelectors';
-import { selectRoster, selectTeamPlayers } from '../teams/teamSelectors';
+import { selectTeamPlayers } from '../teams/teamSelectors';
 
 const NO_STATS: readonly MatchStat[] = [];
 
@@ -26,10 +27,6 @@ export const selectLiveMatch = createSelector(
 export const selectDuplicatePairs = createSelector([selectStats], findDuplicatePairs);
 
 export const selectProposedStarters = createSelector(
-  [
-    (_state, match: Match) => match,
-    (state, match: Match) => selectRoster(state, match.teamId),
-    (state, match: Match) => selectAttendance(state, match.id),
-  ],
+  [selectLineup, (state, match: Match) => selectAttendance(state, match.id)],
   proposeStarters,
 );

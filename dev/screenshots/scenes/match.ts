@@ -1,9 +1,12 @@
 import type { Page } from 'playwright-core';
 
-import { updateRecord } from '../../../state/records/writeRecords';
+import { loadMatchStats, updateRecord } from '../../../state/records/writeRecords';
+import { enterResult } from '../../../state/scorebook/enterResult';
 import { seedClub } from '../../seed/seedClub';
 import { MATCH_IDS, TACTIC_IDS, U10_TEAM_ID, U16_TEAM_ID } from '../../seed/seedIds';
 import { seedTeams } from '../../seed/seedTeams';
+import type { TestStore } from '../../testing/createTestStore';
+import { seedSchedule } from '../../testing/ScoredMatch';
 import type { Scene } from '../Scene';
 
 const store = { seed: seedClub };
@@ -11,6 +14,18 @@ const nextMatch = { matchId: MATCH_IDS.u16Next };
 const lastMatch = { matchId: MATCH_IDS.u16Last };
 const unpickedMatch = { matchId: 'u10-match-15' };
 const LONG_NAME = 'Borussia Mönchengladbach Jugendleistungszentrum Under-Sixteen Development Squad';
+
+async function seedResults(appStore: TestStore): Promise<void> {
+  seedSchedule(appStore);
+  const goal = { playerId: 'u16-9', assistPlayerId: null, isOwnGoal: false };
+  for (const matchId of [MATCH_IDS.u16Last, MATCH_IDS.u16Next]) {
+    await loadMatchStats(appStore, matchId);
+    const goals = [goal, goal, { ...goal, playerId: null }];
+    enterResult(appStore, matchId, { goals, goalsAgainst: 2, shootout: null });
+  }
+}
+
+const resultStore = { isSubscribed: false, seed: seedResults };
 
 function scrollToText(page: Page, text: string): Promise<void> {
   return page
@@ -57,6 +72,23 @@ export const matchScenes: readonly Scene[] = [
     routes: [{ name: 'MatchNotes', params: { ...nextMatch, phase: 'plan' } }],
   },
   { name: 'match-lineup', store, routes: [{ name: 'Lineup', params: nextMatch }] },
+  {
+    name: 'match-lineup-five-across',
+    store,
+    prepare: (appStore) =>
+      updateRecord(appStore, 'matches', MATCH_IDS.u16Next, {
+        formationTacticId: 'standard-3-5-2',
+        positionIdByPlayerId: {},
+      }),
+    routes: [{ name: 'Lineup', params: nextMatch }],
+  },
+  {
+    name: 'match-lineup-half-pitch',
+    store,
+    prepare: (appStore) =>
+      updateRecord(appStore, 'tactics', TACTIC_IDS.formation11v11, { pitch: 'half' }),
+    routes: [{ name: 'Lineup', params: nextMatch }],
+  },
   { name: 'match-lineup-empty', store, routes: [{ name: 'Lineup', params: unpickedMatch }] },
   {
     name: 'match-lineup-picker',
@@ -84,6 +116,13 @@ export const matchScenes: readonly Scene[] = [
       updateRecord(appStore, 'matches', MATCH_IDS.u10Last, { opponent: LONG_NAME }),
     routes: [{ name: 'MatchReport', params: { matchId: MATCH_IDS.u10Last } }],
   },
+  {
+    name: 'match-report-result',
+    store: resultStore,
+    routes: [{ name: 'MatchReport', params: lastMatch }],
+  },
+  { ...createSeasonScene('results-only', U16_TEAM_ID), store: resultStore },
+  { ...createSeasonScene('results-only-players', U16_TEAM_ID, 'Leaders'), store: resultStore },
   createSeasonScene('record', U16_TEAM_ID),
   createSeasonScene('totals', U16_TEAM_ID, 'Team totals'),
   createSeasonScene('playing-time', U16_TEAM_ID, 'Playing time'),

@@ -15,11 +15,11 @@ import {
   toViewPoint,
   type PitchSettings,
 } from '../../../domain/board/pitchLayout';
+import { arrangeSlots, SLOT_SIZE } from '../../../domain/lineups/arrangeSlots';
 import type { LineupSlot } from '../../../domain/lineups/lineup';
 import { getFullName, getShortName } from '../../../domain/teams/playerNames';
 
 const TOKEN_SIZE = 34;
-const SLOT_WIDTH = 72;
 const MAX_HEIGHT = 560;
 
 export function getSlotName(t: TFunction, slotIndex: number): string {
@@ -50,23 +50,33 @@ export function LineupPitch({
       height: Math.min(MAX_HEIGHT, (width * layout.height) / layout.width),
     });
   }, [formation, width]);
+  const boxes = arrangeSlots(
+    slots.map(({ position }) => {
+      const { x, y } = toViewPoint(viewport, position);
+      return { x, y: y + (SLOT_SIZE - TOKEN_SIZE) / 2 };
+    }),
+    viewport.size,
+  );
   return (
     <View
       style={styles.frame}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >
       <PitchView viewport={viewport}>
-        {slots.map(({ position, player }, index) => {
-          const { x, y } = toViewPoint(viewport, position);
+        {boxes.map((box, index) => {
+          const player = slots[index]?.player;
           return (
             <Touchable
-              key={position.id}
+              key={index}
               accessibilityLabel={t('match.lineup.slot', {
                 position: getSlotName(t, index),
                 name: player ? getFullName(player) : t('match.lineup.empty'),
               })}
               onPress={() => onPressSlot(index)}
-              style={[styles.slot, { left: x - SLOT_WIDTH / 2, top: y - TOKEN_SIZE / 2 }]}
+              style={[
+                styles.slot,
+                { left: box.x - box.width / 2, top: box.y - SLOT_SIZE / 2, width: box.width },
+              ]}
             >
               {player ? (
                 <>
@@ -108,11 +118,11 @@ const SHADE_COLOR = '#12291EB3';
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', borderRadius: RADIUS.card },
-  slot: { position: 'absolute', width: SLOT_WIDTH, height: 52, alignItems: 'center', gap: 2 },
+  slot: { position: 'absolute', height: SLOT_SIZE, alignItems: 'center', gap: 2 },
   name: {
     maxWidth: '100%',
     overflow: 'hidden',
-    paddingHorizontal: 5,
+    paddingHorizontal: 3,
     paddingVertical: 1,
     borderRadius: 6,
     backgroundColor: SHADE_COLOR,

@@ -93,6 +93,9 @@ export function PlanSection({
           />
         )}
       </RowGroup>
+      {(notes !== '' || tacticIds.length > 0) && (
+        <AppText variant="secondary">{t(`match.plan.${phase}.sharingHint`)}</AppText>
+      )}
       {isPickerOpen && (
         <TacticPickerSheet
           title={t('match.plan.attach')}

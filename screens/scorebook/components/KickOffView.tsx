@@ -10,11 +10,13 @@ import { useConfirm } from '../../../components/ui/ConfirmDialog';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Notice } from '../../../components/ui/Notice';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../../constants/theme';
+import { listStarters } from '../../../domain/lineups/lineup';
 import type { Starters } from '../../../domain/matches/matchLog';
 import { useAppState, useAppStore } from '../../../hooks/useAppStore';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { createStylesHook } from '../../../hooks/useTheme';
 import type { Match } from '../../../schemas/collections';
+import { selectLineup } from '../../../state/matches/lineupSelectors';
 import { startMatch } from '../../../state/scorebook/clockActions';
 import { selectProposedStarters } from '../../../state/scorebook/scorebookSelectors';
 import { selectRoster } from '../../../state/teams/teamSelectors';
@@ -34,6 +36,7 @@ export function KickOffView({ match }: { readonly match: Match }): ReactElement 
   const insets = useSafeAreaInsets();
   const rotation = useRotation(match);
   const hasPlayers = useAppState((state) => selectRoster(state, match.teamId).length > 0);
+  const hasLineup = useAppState((state) => listStarters(selectLineup(state, match)).length > 0);
   const proposedStarters = useAppState((state) => selectProposedStarters(state, match));
   const [editedStarters, setEditedStarters] = useState<Starters | null>(null);
   const [isRotationOpen, setIsRotationOpen] = useState(false);
@@ -69,9 +72,7 @@ export function KickOffView({ match }: { readonly match: Match }): ReactElement 
         <ScrollView contentContainerStyle={[styles.column, styles.content]}>
           {hasPlayers ? (
             <>
-              {match.lineup.length === 0 && (
-                <Notice tone="warning" message={t('scorebook.kickOff.noLineup')} />
-              )}
+              {!hasLineup && <Notice tone="warning" message={t('scorebook.kickOff.noLineup')} />}
               <StartersFields match={match} value={starters} onChange={setEditedStarters}>
                 <RotationRow rotation={rotation} onPress={() => setIsRotationOpen(true)} />
               </StartersFields>
