@@ -17,7 +17,7 @@ export type LiveDocument<Name extends CollectionName = CollectionName> = RecordO
 const revisionSchema = z.int().min(1);
 
 /** What remains after a purge: the fields that queries, rules and conflict detection need. */
-export const purgedDocumentSchema = recordMetadataSchema
+const purgedDocumentSchema = recordMetadataSchema
   .pick({ id: true, createdBy: true, ownerId: true, seenVersions: true })
   .extend({
     teamId: recordIdSchema.nullish(),

@@ -1,7 +1,7 @@
 import { AppError } from '../domain/errors/AppError';
 
 /** Matches the documents whose `field` equals one of `values`, of which there are 1 to 30. */
-export type RemoteFilter = { readonly field: string; readonly values: readonly (string | null)[] };
+type RemoteFilter = { readonly field: string; readonly values: readonly (string | null)[] };
 
 export type RemoteQuery = {
   readonly collectionPath: string;

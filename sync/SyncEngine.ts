@@ -17,7 +17,7 @@ export type SyncKind = 'push' | 'periodic' | 'full';
 
 export type SyncStatus = 'idle' | 'syncing' | 'failed' | 'signInRequired';
 
-export type SyncListener = {
+type SyncListener = {
   onStatus(status: SyncStatus): void;
   onProgress(progress: PullProgress): void;
 };

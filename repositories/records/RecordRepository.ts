@@ -23,7 +23,7 @@ import {
 } from './workspaceSnapshot';
 import { WriteQueue, type StorageChanges } from './WriteQueue';
 
-export type RecordRepositoryOptions = {
+type RecordRepositoryOptions = {
   readonly storage: KeyValueStorage;
   readonly keyPrefix: string;
   readonly generateId: () => string;
