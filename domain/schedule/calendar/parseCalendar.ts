@@ -1,9 +1,10 @@
 import { groupBy, partition, uniqBy } from 'es-toolkit/array';
+import { once } from 'es-toolkit/function';
 import ICAL from 'ical.js';
 
 import { AppError } from '../../errors/AppError';
 import { MAX_OCCURRENCE_COUNT, type CalendarOccurrence } from './calendarOccurrence';
-import { registerMissingTimeZones } from './calendarTimeZones';
+import { getDefaultTimeZone, registerMissingTimeZones } from './calendarTimeZones';
 import { readOccurrences, type ReadContext } from './readOccurrences';
 
 // Accepts an all-day DTSTART that lacks VALUE=DATE, as many generators write it.
@@ -63,7 +64,7 @@ function readCalendar(calendar: ICAL.Component, now: number): CalendarOccurrence
   registerMissingTimeZones(calendar);
   const context: ReadContext = {
     now,
-    defaultTimeZoneName: calendar.getFirstPropertyValue('x-wr-timezone')?.toString().trim() ?? null,
+    getDefaultTimeZone: once(() => getDefaultTimeZone(calendar)),
     isCancellation: calendar.getFirstPropertyValue('method') === 'CANCEL',
   };
   const groups = groupBy(components, (component, index) =>

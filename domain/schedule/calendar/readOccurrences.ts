@@ -15,12 +15,11 @@ import {
   MAX_OCCURRENCE_COUNT,
   type CalendarOccurrence,
 } from './calendarOccurrence';
-import { getIanaTimeZone } from './calendarTimeZones';
 
 export type ReadContext = {
   readonly now: number;
-  /** The zone of times that name none. Null means the device's zone. */
-  readonly defaultTimeZoneName: string | null;
+  /** Called only for a time that names no zone, because it throws for an unknown X-WR-TIMEZONE. */
+  readonly getDefaultTimeZone: () => ICAL.Timezone | null;
   /** True when the whole file is a cancellation notice. */
   readonly isCancellation: boolean;
 };
@@ -38,13 +37,10 @@ function readText(event: ICAL.Event, propertyName: string): string {
   return String(event.component.getFirstPropertyValue(propertyName) ?? '').trim();
 }
 
-function toTime(time: ICAL.Time, { defaultTimeZoneName }: ReadContext): number {
+function toTime(time: ICAL.Time, { getDefaultTimeZone }: ReadContext): number {
   const isFloating = time.zone === ICAL.Timezone.localTimezone;
-  const zonedTime =
-    isFloating && defaultTimeZoneName
-      ? time.convertToZone(getIanaTimeZone(defaultTimeZoneName))
-      : time;
-  return zonedTime.toJSDate().getTime();
+  const zone = isFloating ? getDefaultTimeZone() : null;
+  return (zone ? time.convertToZone(zone) : time).toJSDate().getTime();
 }
 
 function readTimes(

@@ -43,6 +43,16 @@ describe('times', () => {
       'DTSTART;TZID="Central European Standard Time":20270619T150000',
       WINDOWS_TIME_ZONE,
     ],
+    [
+      'an X-WR-TIMEZONE that a VTIMEZONE defines',
+      'DTSTART:20270619T150000',
+      ['X-WR-TIMEZONE:Club Time', ...WINDOWS_TIME_ZONE.with(1, 'TZID:Club Time')],
+    ],
+    [
+      'a TZID with a vendor prefix',
+      'DTSTART;TZID=/freeassociation.sourceforge.net/Tzfile/Europe/Warsaw:20270619T150000',
+      [],
+    ],
     ['X-WR-TIMEZONE', 'DTSTART:20270619T150000', ['X-WR-TIMEZONE:Europe/Warsaw']],
   ])('reads a start in %s', (_name, startLine, headerLines) => {
     setTimeZone('America/Los_Angeles');
@@ -62,6 +72,18 @@ describe('times', () => {
     ['Europe/Warsaw', '20270328T000000', '2027-03-27T23:00'],
   ])('reads a start within hours of the clock change in %s', (tzid, text, expectedStart) => {
     expect(listStarts(parseEvents([[`DTSTART;TZID=${tzid}:${text}`]]))).toEqual([expectedStart]);
+  });
+
+  it('reads midnight where Intl writes it as 24:00, as Hermes does on Android', () => {
+    const { DateTimeFormat } = Intl;
+    const spy = jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation(
+        (locale, options) => new DateTimeFormat(locale, { ...options, hourCycle: 'h24' }),
+      );
+    const occurrences = parseEvents([['DTSTART;TZID=Europe/Lisbon:20270119T003000']]);
+    spy.mockRestore();
+    expect(listStarts(occurrences)).toEqual(['2027-01-19T00:30']);
   });
 
   it('computes the end from DURATION', () => {
