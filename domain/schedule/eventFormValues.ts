@@ -5,15 +5,12 @@ import type { FieldsOf, Team } from '../../schemas/collections';
 import type { EventFormValues } from '../../schemas/eventForm';
 import type { EventKind } from '../../schemas/schedule';
 import type { MatchFormat } from '../../schemas/teams';
-import { toLocalDate } from '../dates/calendarDates';
 import { getGroupKey } from '../statistics/seasons';
 import { DEFAULT_DURATION_MINUTES, toEventTimes, toWallClockTimes } from './eventTimes';
 import type { ScheduleEntry } from './scheduleEntries';
 
 const DEFAULT_START_MINUTES = { training: 18 * minutesInHour, match: 10 * minutesInHour };
 const MATCH_BREAK_MINUTES = 15;
-/** July. */
-const SEASON_START_MONTH_INDEX = 6;
 
 export const EMPTY_MATCH_PLAN = {
   formationTacticId: null,
@@ -34,13 +31,6 @@ export function pickMatchFormat(source: MatchFormat): MatchFormat {
 export function estimateDurationMinutes(kind: EventKind, format: MatchFormat): number {
   if (kind === 'training') return DEFAULT_DURATION_MINUTES;
   return format.periodCount * format.periodMinutes + MATCH_BREAK_MINUTES;
-}
-
-/** Returns "2026/27" for the dates from July 2026 to June 2027. */
-export function suggestSeason(date: string): string {
-  const day = toLocalDate(date);
-  const startYear = day.getFullYear() - (day.getMonth() < SEASON_START_MONTH_INDEX ? 1 : 0);
-  return `${startYear}/${String(startYear + 1).slice(2)}`;
 }
 
 /** Returns the spelling in namesInUse that equals `name` apart from case, accents and spaces. */

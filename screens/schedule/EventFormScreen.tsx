@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { pickBy } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -35,21 +33,10 @@ function EventEditor({ eventId, initialValues }: EventEditorProps): ReactElement
   const teams = useAppState(selectTeams);
   const isInSeries = useAppState((state) => !!state.records.events.get(eventId ?? '')?.seriesId);
   const [scope, setScope] = useState<EditScope>('single');
-  const form = useEventForm(initialValues);
+  const isNew = eventId === undefined;
+  const form = useEventForm(initialValues, isNew);
   const { allowExit } = useUnsavedChangesGuard(form.isDirty);
   const { kind, teamId } = form.values;
-  const isNew = eventId === undefined;
-
-  /** Takes the new team's defaults for the values that still hold the previous team's. */
-  const changeTeam = (newTeamId: string): void => {
-    const previousDefaults = getNewEventValues(store, form.values);
-    const defaults = getNewEventValues(store, { ...form.values, teamId: newTeamId });
-    if (!defaults) return;
-    form.changeValues({
-      ...pickBy(defaults, (_value, name) => isEqual(form.values[name], previousDefaults?.[name])),
-      teamId: newTeamId,
-    });
-  };
 
   const saveValues = (values: EventFormValues): void => {
     if (isNew) {
@@ -92,7 +79,7 @@ function EventEditor({ eventId, initialValues }: EventEditorProps): ReactElement
           label={t('schedule.form.team')}
           options={teams.map(({ id, name }) => ({ value: id, label: name }))}
           value={teamId}
-          onChange={changeTeam}
+          onChange={(id) => form.changeValues({ teamId: id })}
         />
       )}
       {isInSeries && (

@@ -20,6 +20,7 @@ import type { AppStore } from '../AppState';
 import { pickTextFile } from '../files/pickTextFile';
 import { selectCompetitions, selectSeasons } from '../matches/seasonSelectors';
 import { writeRecords } from '../records/writeRecords';
+import { moveLinkedSessions } from '../sessions/moveLinkedSessions';
 
 export type CalendarFile = {
   readonly name: string;
@@ -67,6 +68,7 @@ export function importRows(
         const { id } = existing.event;
         transaction.update('events', id, { ...eventFields, importUid });
         if (existing.match) transaction.update('matches', id, { opponent, homeAway });
+        moveLinkedSessions(transaction, state, existing.event, eventFields.start);
         continue;
       }
       const seriesId = seriesUid !== null && kind === 'training' ? getSeriesId(seriesUid) : null;

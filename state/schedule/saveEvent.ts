@@ -3,7 +3,6 @@ import { isEqual } from 'es-toolkit/predicate';
 
 import { toCalendarDate } from '../../domain/dates/calendarDates';
 import { AppError } from '../../domain/errors/AppError';
-import { canWriteRecord } from '../../domain/permissions/permissions';
 import {
   buildNewFormValues,
   EMPTY_MATCH_PLAN,
@@ -19,11 +18,10 @@ import {
 } from '../../domain/schedule/eventSeries';
 import { addCalendarDays, countDaysBetween } from '../../domain/schedule/eventTimes';
 import type { EventFormValues } from '../../schemas/eventForm';
-import { selectActor } from '../account/accountSelectors';
 import type { AppState, AppStore } from '../AppState';
 import { selectCompetitions, selectSeasons } from '../matches/seasonSelectors';
 import { writeRecords } from '../records/writeRecords';
-import { selectEventSessions } from '../sessions/sessionSelectors';
+import { moveLinkedSessions } from '../sessions/moveLinkedSessions';
 import { selectTeams } from '../teams/teamSelectors';
 import {
   selectDefaultSeason,
@@ -97,23 +95,21 @@ export function updateEvents(
     resolveMatchNames(state, values),
     (_value, name) => !isEqual(values[name], initialValues[name]),
   );
-  const dayOffset = countDaysBetween(toCalendarDate(entry.event.start), values.date);
-  const hasNewDate = changes.date !== undefined;
+  const dayOffset =
+    changes.date === undefined
+      ? 0
+      : countDaysBetween(toCalendarDate(entry.event.start), changes.date);
 
   writeRecords(store, (transaction) => {
     for (const event of listEventsInScope(state.records.events.values(), entry.event, scope)) {
       const storedValues = toFormValues({ ...entry, event });
-      const date = addCalendarDays(storedValues.date, hasNewDate ? dayOffset : 0);
+      const date = addCalendarDays(storedValues.date, dayOffset);
       const editedValues = { ...storedValues, ...changes, date };
-      transaction.update('events', event.id, toEventFields(editedValues));
+      const { start } = transaction.update('events', event.id, toEventFields(editedValues));
       if (entry.match) {
         transaction.update('matches', event.id, toMatchFields(editedValues));
       }
-      for (const session of hasNewDate ? selectEventSessions(state, event.id) : []) {
-        if (canWriteRecord(selectActor(state), 'sessions', session)) {
-          transaction.update('sessions', session.id, { date });
-        }
-      }
+      moveLinkedSessions(transaction, state, event, start);
     }
   });
 }

@@ -1,6 +1,6 @@
 import { countBy } from 'es-toolkit/array';
 
-import { suggestSeason } from '../../domain/schedule/eventFormValues';
+import { getDefaultSeason } from '../../domain/schedule/defaultSeason';
 import {
   joinScheduleEntries,
   joinScheduleEntry,
@@ -9,7 +9,7 @@ import {
 import type { EventKind } from '../../schemas/schedule';
 import type { AppState } from '../AppState';
 import { createSelector } from '../createSelector';
-import { selectSeasons } from '../matches/seasonSelectors';
+import { selectTeamMatches } from '../matches/seasonSelectors';
 import { selectTeams } from '../teams/teamSelectors';
 
 const MAX_LOCATION_COUNT = 6;
@@ -54,5 +54,5 @@ export const selectFrequentLocations = createSelector(
 );
 
 export function selectDefaultSeason(state: AppState, teamId: string, date: string): string {
-  return selectSeasons(state, teamId)[0] ?? suggestSeason(date);
+  return getDefaultSeason(selectTeamMatches(state, teamId), date);
 }

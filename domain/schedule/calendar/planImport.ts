@@ -63,13 +63,21 @@ function listRemovedOccurrences(
   });
 }
 
-/** The file decides times and status. The coach's notes and meeting lead survive a re-import. */
+/**
+ * The file decides times and status. A re-import keeps the coach's notes and meeting lead, a
+ * duration that the file lacks, and the cancellation of a past event that has not moved.
+ */
 function buildEventFields(
   { occurrence, kind }: ImportRow,
   event: ScheduleEvent | undefined,
-  team: Team,
+  { team, now }: ImportOptions,
 ): ImportedEventFields {
-  const { start, isAllDay, isCancelled, details } = occurrence;
+  const { start, isAllDay, details } = occurrence;
+  const staysCancelled = event?.isCancelled === true && event.start === start && start < now;
+  const defaultDurationMs =
+    event && !event.isAllDay
+      ? event.end - event.start
+      : estimateDurationMinutes(kind, team) * millisecondsInMinute;
   const hasEnd = isAllDay || occurrence.end > start;
   const shiftedMeetingTime =
     event?.meetingTime && !isAllDay ? event.meetingTime + start - event.start : null;
@@ -79,11 +87,9 @@ function buildEventFields(
     kind,
     title: kind === 'training' ? title : '',
     start,
-    end: hasEnd
-      ? occurrence.end
-      : start + estimateDurationMinutes(kind, team) * millisecondsInMinute,
+    end: hasEnd ? occurrence.end : start + defaultDurationMs,
     isAllDay,
-    isCancelled,
+    isCancelled: occurrence.isCancelled || staysCancelled,
     meetingTime: details?.meetingTime ?? shiftedMeetingTime,
     location: shortenText(occurrence.location, MAX_LOCATION_LENGTH) || (event?.location ?? ''),
     notes:
@@ -118,7 +124,7 @@ export function planImport(
   fileOccurrences: readonly FixtureOccurrence[],
   options: ImportOptions,
 ): PlannedRow[] {
-  const { team, entries, ownSide, choices } = options;
+  const { entries, ownSide, choices } = options;
   const occurrences = [...fileOccurrences, ...listRemovedOccurrences(fileOccurrences, options)];
   const uids = new Set(occurrences.map(({ uid }) => toImportUid(uid)));
   const entriesByUid = new Map<string, ScheduleEntry>();
@@ -143,7 +149,7 @@ export function planImport(
     const choice = choices.get(occurrence.uid) ?? proposeChoice(occurrence.fixture, ownSide);
     const existing = entriesByUid.get(importUid) ?? takeByContent(occurrence.start, choice) ?? null;
     const row = { ...(existing ? keepStoredKind(choice, existing) : choice), occurrence };
-    const eventFields = buildEventFields(row, existing?.event, team);
+    const eventFields = buildEventFields(row, existing?.event, options);
     return {
       ...row,
       existing,

@@ -85,6 +85,19 @@ describe('the event form', () => {
     ]);
   });
 
+  it('proposes the next season for a date after the summer', async () => {
+    await openNewEvent('Match', { seed: seedMatches });
+    await pickDate('Date', '2027-09-04');
+    expect(screen.getByLabelText('Season')).toHaveDisplayValue('2027/28');
+  });
+
+  it('keeps a typed season when the date changes', async () => {
+    await openNewEvent('Match', { seed: seedMatches });
+    await enterText('Season', 'Summer tour');
+    await pickDate('Date', '2027-09-04');
+    expect(screen.getByLabelText('Season')).toHaveDisplayValue('Summer tour');
+  });
+
   it('requires an opponent', async () => {
     await openNewEvent('Match');
     await pressButton('Save');
@@ -257,6 +270,21 @@ describe('fixture import', () => {
     await pressButton('Done');
     await pressButton('Import 1 event');
     expect(listRecords(app, 'matches')).toMatchObject([{ season: 'Spring 2027' }]);
+  });
+
+  it('says which correction a second import would replace', async () => {
+    const app = await openLeagueFile();
+    await pressText('at Hill');
+    await enterText('Opponent', 'Hillcrest Rovers');
+    await pressButton('Done');
+    await pressButton('Import 1 event');
+
+    await app.navigate('CalendarImport');
+    app.services.filesToPick.push(createPickedFile('league.ics', LEAGUE_TEXT));
+    await pressButton('Choose a file');
+    await pressButton('Your team in this file');
+    await pressText('RFC Juniors');
+    expect(screen.getByText(/Was at Hillcrest Rovers/)).toBeOnTheScreen();
   });
 
   it('names the cause when a file is cut off', async () => {

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,9 @@ import { ListRow } from '../../../components/ui/ListRow';
 import type { Tone } from '../../../components/ui/tones';
 import type { PlannedRow } from '../../../domain/schedule/calendar/planImport';
 import type { EventTimes } from '../../../domain/schedule/eventTimes';
+import type { ScheduleEntry } from '../../../domain/schedule/scheduleEntries';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import type { Match } from '../../../schemas/collections';
 
 const STATUS_TONES: Record<PlannedRow['status'], Tone> = {
   new: 'success',
@@ -20,7 +23,7 @@ type ImportPreviewRowProps = { readonly row: PlannedRow; readonly onPress: () =>
 export function ImportPreviewRow({ row, onPress }: ImportPreviewRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useDateFormatter();
-  const { status, kind, opponent, homeAway, eventFields, existing, occurrence } = row;
+  const { status, kind, homeAway, eventFields, existing, occurrence } = row;
   const formatStart = ({ start, isAllDay }: EventTimes): string =>
     [
       formatDate(start, 'weekdayDayMonthYear'),
@@ -28,21 +31,30 @@ export function ImportPreviewRow({ row, onPress }: ImportPreviewRowProps): React
     ].join(' · ');
 
   const isOwnMatch = kind === 'match' && status !== 'excluded';
-  const hasMoved = status === 'changed' && existing && existing.event.start !== eventFields.start;
-  const details = [
-    eventFields.isCancelled && t('schedule.cancelled'),
-    hasMoved && t('calendarImport.previousTime', { time: formatStart(existing.event) }),
-    !hasMoved && isOwnMatch && t(`common.venues.${homeAway}`),
-    !hasMoved && kind === 'training' && t('schedule.kinds.training'),
-    !hasMoved && eventFields.location,
-  ];
+  const formatOpponent = (match: Pick<Match, 'opponent' | 'homeAway'>): string =>
+    t(`calendarImport.opponents.${match.homeAway}`, { opponent: match.opponent });
+  const listReplacedValues = ({ event, match }: ScheduleEntry): string[] =>
+    compact([
+      event.isCancelled && !eventFields.isCancelled && t('calendarImport.previouslyCancelled'),
+      event.start !== eventFields.start && formatStart(event),
+      match && formatOpponent(match) !== formatOpponent(row) && formatOpponent(match),
+      event.title !== eventFields.title && event.title,
+      event.location !== eventFields.location && event.location,
+    ]);
+
+  const replacedValues = status === 'changed' && existing ? listReplacedValues(existing) : [];
+  const facts =
+    replacedValues.length > 0
+      ? [t('calendarImport.previousValues', { values: replacedValues.join(' · ') })]
+      : [
+          isOwnMatch && t(`common.venues.${homeAway}`),
+          kind === 'training' && t('schedule.kinds.training'),
+          eventFields.location,
+        ];
+  const details = [eventFields.isCancelled && t('schedule.cancelled'), ...facts];
   return (
     <ListRow
-      title={
-        isOwnMatch
-          ? t(`calendarImport.opponents.${homeAway}`, { opponent })
-          : occurrence.summary || t(`schedule.kinds.${kind}`)
-      }
+      title={isOwnMatch ? formatOpponent(row) : occurrence.summary || t(`schedule.kinds.${kind}`)}
       subtitle={`${formatStart(eventFields)}\n${details.filter(Boolean).join(' · ')}`.trim()}
       trailing={
         <Badge label={t(`calendarImport.statuses.${status}`)} tone={STATUS_TONES[status]} />

@@ -32,8 +32,6 @@ export function useImportPlan({ occurrences }: CalendarFile, team: Team): Import
   const [chosenDefaults, setDefaults] = useState<ImportDefaults | null>(null);
   const [choices, setChoices] = useState<ReadonlyMap<string, ImportChoice>>(new Map());
   const entries = useAppState((state) => selectScheduleEntries(state, team.id));
-  const firstDate = toCalendarDate(occurrences[0]?.start ?? now);
-  const season = useAppState((state) => selectDefaultSeason(state, team.id, firstDate));
 
   const { sideNames, guessedSide } = useMemo(() => {
     const fixtures = compact(occurrences.map(({ fixture }) => fixture));
@@ -47,6 +45,9 @@ export function useImportPlan({ occurrences }: CalendarFile, team: Team): Import
     () => planImport(occurrences, { team, entries, ownSide, choices, now }),
     [occurrences, team, entries, ownSide, choices, now],
   );
+  const firstNewMatch = rows.find(({ status, kind }) => status === 'new' && kind === 'match');
+  const firstDate = toCalendarDate(firstNewMatch?.eventFields.start ?? now);
+  const season = useAppState((state) => selectDefaultSeason(state, team.id, firstDate));
   return {
     rows,
     sideNames,

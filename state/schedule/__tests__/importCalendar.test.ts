@@ -7,6 +7,7 @@ import { resetTimeZone, setTimeZone } from '../../../dev/testing/setTimeZone';
 import { planImport } from '../../../domain/schedule/calendar/planImport';
 import { toFormValues } from '../../../domain/schedule/eventFormValues';
 import { updateRecord } from '../../records/writeRecords';
+import { createSession, getNewSessionValues } from '../../sessions/sessionActions';
 import { importRows, pickCalendarFile } from '../importCalendar';
 import { createEvents, getNewEventValues } from '../saveEvent';
 import { selectScheduleEntries } from '../scheduleSelectors';
@@ -114,6 +115,38 @@ describe('import', () => {
     await importEvents(store, [buildMatchLines()]);
     await importEvents(store, [[...buildMatchLines(), 'STATUS:CANCELLED']]);
     expect(listEntries(store)).toMatchObject([{ event: { isCancelled: true } }]);
+  });
+
+  it('keeps the coach’s cancellation of a past match', async () => {
+    const store = await createStore();
+    const lines = buildMatchLines('20270102T130000Z');
+    await importEvents(store, [lines]);
+    updateRecord(store, 'events', listEntries(store)[0].event.id, { isCancelled: true });
+    expect(await importEvents(store, [lines])).toEqual(['unchanged']);
+  });
+
+  it('reinstates a cancelled match that has a new date', async () => {
+    const store = await createStore();
+    await importEvents(store, [[...buildMatchLines('20270102T130000Z'), 'STATUS:CANCELLED']]);
+    await importEvents(store, [buildMatchLines('20270109T130000Z')]);
+    expect(listEntries(store)).toMatchObject([{ event: { isCancelled: false } }]);
+  });
+
+  it('keeps the coach’s end time when the file has none', async () => {
+    const store = await createStore();
+    await importEvents(store, [buildMatchLines()]);
+    const { id, start } = listEntries(store)[0].event;
+    updateRecord(store, 'events', id, { end: start + 40 * 60_000 });
+    expect(await importEvents(store, [buildMatchLines()])).toEqual(['unchanged']);
+  });
+
+  it('moves a linked session with its training', async () => {
+    const store = await createStore();
+    const lines = ['UID:t2', 'SUMMARY:Training'];
+    await importEvents(store, [[...lines, 'DTSTART:20270202T120000']]);
+    const { id } = createSession(store, getNewSessionValues(store, listEntries(store)[0].event.id));
+    await importEvents(store, [[...lines, 'DTSTART:20270204T120000']]);
+    expect(store.getState().records.sessions.get(id).date).toBe('2027-02-04');
   });
 
   it('cancels an occurrence that has left its series', async () => {

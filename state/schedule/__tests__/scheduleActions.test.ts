@@ -113,11 +113,30 @@ describe('matches', () => {
     expect(store.getState().records.matches.get(id).season).toBe('2024/25');
   });
 
-  it('defaults to the latest season of the team', async () => {
+  it('defaults to the season of the nearest match', async () => {
     const store = await createStore();
     addEvents(store, { ...MATCH, season: 'Spring 2027', date: '2027-03-01' });
     addEvents(store, { ...MATCH, season: 'Autumn 2026', date: '2026-10-01' });
     expect(getNewEventValues(store, { teamId: U16_TEAM_ID }).season).toBe('Spring 2027');
+  });
+
+  it.each([
+    ['the next season after the summer', '2026/27', '2027-05-15', '2027-08-21', '2027/28'],
+    ['the same season after the winter', '2026/27', '2026-11-28', '2027-03-06', '2026/27'],
+    ['the same season a week later in July', '2026/27', '2027-06-26', '2027-07-03', '2026/27'],
+    ['the next calendar year', '2026', '2026-10-10', '2027-04-03', '2027'],
+    ['the coach’s own name', 'Under 16s', '2027-05-15', '2027-08-21', 'Under 16s'],
+  ])('defaults to %s', async (_name, season, matchDate, date, expectedSeason) => {
+    const store = await createStore();
+    addEvents(store, { ...MATCH, season, date: matchDate });
+    expect(getNewEventValues(store, { teamId: U16_TEAM_ID, date }).season).toBe(expectedSeason);
+  });
+
+  it('defaults to the current season once the next one has fixtures', async () => {
+    const store = await createStore();
+    addEvents(store, { ...MATCH, season: 'Winter', date: '2027-01-09' });
+    addEvents(store, { ...MATCH, season: 'Autumn', date: '2027-09-04' });
+    expect(getNewEventValues(store, { teamId: U16_TEAM_ID }).season).toBe('Winter');
   });
 
   it('restores a deleted match with its attendance', async () => {
