@@ -13,7 +13,6 @@ import {
 } from '../../../dev/testing/boardGestures';
 import { createTestStore } from '../../../dev/testing/createTestStore';
 import { flushUpdates } from '../../../dev/testing/renderApp';
-import { pressButton } from '../../../dev/testing/userActions';
 import { createEmptyBoard, serializeBoard } from '../../../domain/board/boardCodec';
 import { listPlayerPositions } from '../../../domain/board/boardQueries';
 import { composeBoard } from '../../../domain/board/composeBoard';
@@ -53,6 +52,11 @@ async function advanceTime(durationMs) {
   for (let time = 0; time < durationMs; time += DISPLAY_FRAME_MS) {
     await act(() => jest.advanceTimersByTimeAsync(DISPLAY_FRAME_MS));
   }
+}
+
+/** Lets no time pass, unlike the shared user action, which waits for a timer. */
+function pressButton(name) {
+  return act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 }
 
 /** Returns the mock that receives each React commit of the whole app. */
