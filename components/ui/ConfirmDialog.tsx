@@ -7,7 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../../constants/theme';
@@ -25,6 +25,8 @@ type ConfirmOptions = {
 
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 type ConfirmRequest = ConfirmOptions & { readonly resolve: (isConfirmed: boolean) => void };
+
+const MAX_WIDTH = 400;
 
 const ConfirmContext = createContext<Confirm | null>(null);
 
@@ -44,6 +46,7 @@ function ConfirmDialog({
   resolve,
 }: ConfirmRequest): ReactElement {
   const styles = useStyles();
+  const window = useWindowDimensions();
   const { t } = useTranslation();
   return (
     <Portal>
@@ -51,9 +54,12 @@ function ConfirmDialog({
         visible
         testID="confirm-dialog"
         onDismiss={() => resolve(false)}
-        style={styles.dialog}
+        style={[styles.dialog, { width: Math.min(window.width * 0.88, MAX_WIDTH) }]}
       >
-        <View style={styles.content}>
+        <ScrollView
+          style={{ maxHeight: window.height * 0.8 }}
+          contentContainerStyle={styles.content}
+        >
           <AppText variant="section">{title}</AppText>
           <AppText color="textSecondary" style={styles.message}>
             {message}
@@ -68,7 +74,7 @@ function ConfirmDialog({
             variant="outlined"
             onPress={() => resolve(false)}
           />
-        </View>
+        </ScrollView>
       </Dialog>
     </Portal>
   );
@@ -98,8 +104,6 @@ export function ConfirmProvider({ children }: { readonly children: ReactNode }):
 const useStyles = createStylesHook((colors) => ({
   dialog: {
     alignSelf: 'center',
-    width: '88%',
-    maxWidth: 400,
     marginHorizontal: 0,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
