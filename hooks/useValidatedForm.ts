@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
+import { useRef } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -40,8 +42,21 @@ export function useValidatedForm<Input extends FieldValues, Output extends Field
   defaultValues: DefaultValues<Input>,
 ): UseFormReturn<Input, unknown, Output> {
   const { t } = useTranslation();
-  return useForm<Input, unknown, Output>({
+  const navigation = useNavigation();
+  const form = useForm<Input, unknown, Output>({
     defaultValues,
     resolver: zodResolver(schema, { error: (issue) => describeIssue(issue, t) }),
   });
+  // A second tap on Save can arrive while the first validates, or after it has closed the screen.
+  const isSubmitting = useRef(false);
+  const handleSubmit: typeof form.handleSubmit = (onValid, onInvalid) => async (event) => {
+    if (isSubmitting.current || !navigation.isFocused()) return undefined;
+    isSubmitting.current = true;
+    try {
+      return await form.handleSubmit(onValid, onInvalid)(event);
+    } finally {
+      isSubmitting.current = false;
+    }
+  };
+  return { ...form, handleSubmit };
 }

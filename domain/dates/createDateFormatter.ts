@@ -43,6 +43,7 @@ export function createDateFormatter({ locale, timeZone, uses24HourClock }: Regio
       typeof value === 'string'
         ? getCalendarDateFormat(style).format(new Date(`${value}T12:00:00Z`))
         : getTimestampFormat(style).format(value),
-    formatTime: (time) => timeFormat.format(time),
+    // Hermes on Android formats the hour after midnight as 24 despite hourCycle h23.
+    formatTime: (time) => timeFormat.format(time).replace(/^24/, '00'),
   };
 }
