@@ -49,14 +49,13 @@ export function useValidatedForm<Input extends FieldValues, Output extends Field
   });
   // A second tap on Save can arrive while the first validates, or after it has closed the screen.
   const isSubmitting = useRef(false);
-  const handleSubmit: typeof form.handleSubmit = (onValid, onInvalid) => async (event) => {
-    if (isSubmitting.current || !navigation.isFocused()) return undefined;
+  const handleSubmit: typeof form.handleSubmit = (onValid, onInvalid) => (event) => {
+    if (isSubmitting.current || !navigation.isFocused()) return Promise.resolve(undefined);
     isSubmitting.current = true;
-    try {
-      return await form.handleSubmit(onValid, onInvalid)(event);
-    } finally {
+    const submitForm = form.handleSubmit(onValid, onInvalid);
+    return submitForm(event).finally(() => {
       isSubmitting.current = false;
-    }
+    });
   };
   return { ...form, handleSubmit };
 }
