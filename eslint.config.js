@@ -69,6 +69,14 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['components/**', 'navigation/**', 'screens/**'],
+    ignores: TEST_FILES,
+    rules: {
+      // User-facing text comes from locales/.
+      'react/jsx-no-literals': ['error', { allowedStrings: ['–', '·', ':', '/', '×', '′', '%'] }],
+    },
+  },
+  {
     files: PURE_DIRECTORIES.map((directory) => `${directory}/**`),
     ignores: TEST_FILES,
     rules: {

@@ -1,9 +1,11 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import 'intl-pluralrules';
 
+import { mapValues } from 'es-toolkit/object';
 import { createInstance, type i18n } from 'i18next';
 
-import { en } from './en';
+import type { en } from './en';
+import { LANGUAGES } from './languages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -17,7 +19,7 @@ export function createI18n(locale: string): i18n {
   void instance.init({
     lng: locale,
     fallbackLng: 'en',
-    resources: { en: { translation: en } },
+    resources: mapValues(LANGUAGES, (translation) => ({ translation })),
     interpolation: { escapeValue: false },
     initAsync: false,
   });

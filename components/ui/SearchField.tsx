@@ -59,6 +59,8 @@ const useStyles = createStylesHook((colors) => ({
     flex: 1,
     minWidth: 0,
     minHeight: 46,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
     fontFamily: FONT_FAMILIES.regular,
     fontSize: 15,
     color: colors.textPrimary,

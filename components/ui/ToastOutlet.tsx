@@ -29,10 +29,16 @@ export function showToast(options: ToastOptions): void {
   AccessibilityInfo.announceForAccessibility(options.message);
 }
 
-function ToastCard({ message, tone = 'success', action }: ToastOptions): ReactElement {
+/** The library keeps the last toast mounted off screen, where screen readers must skip it. */
+function ToastCard({
+  message,
+  tone = 'success',
+  action,
+  isVisible,
+}: ToastOptions & { readonly isVisible: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.card}>
+    <View aria-hidden={!isVisible} style={styles.card}>
       <Icon name={TONE_ICONS[tone]} color="onInverseSurface" />
       <AppText variant="bodyStrong" color="onInverseSurface" style={styles.message}>
         {message}
@@ -54,7 +60,9 @@ function ToastCard({ message, tone = 'success', action }: ToastOptions): ReactEl
   );
 }
 
-const TOAST_CONFIG: ToastConfig = { message: ({ props }) => <ToastCard {...props} /> };
+const TOAST_CONFIG: ToastConfig = {
+  message: ({ props, isVisible }) => <ToastCard {...props} isVisible={isVisible} />,
+};
 
 export function ToastOutlet(): ReactElement {
   const insets = useSafeAreaInsets();
