@@ -29,7 +29,10 @@ export function TimelineRow({ entry, format, onPress }: TimelineRowProps): React
   const { minute, title, detail } = describeTimelineEntry(entry, { t, players, format });
   const { kind } = entry;
   const isPeriodLimit = isControlStat(entry.stat);
-  const hasScore = kind === 'goal' || kind === 'goalAgainst' || kind === 'periodEnd';
+  // The order of untimed goals is unknown, so they have no running score.
+  const hasScore =
+    entry.stat.period !== null &&
+    (kind === 'goal' || kind === 'goalAgainst' || kind === 'periodEnd');
   const score = hasScore ? formatScore({ ...entry.score, shootout: null }, t) : '';
   const Container = onPress ? Touchable : View;
   return (

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -19,6 +19,7 @@ import { Touchable } from '../ui/Touchable';
 
 /** Rows have a fixed height, so that the pinned names line up with the scrolling figures. */
 const MAX_FONT_SCALE = 1.3;
+const MIN_COLUMN_WIDTH = 44;
 
 type ColumnProps = {
   readonly column: StatisticColumn;
@@ -74,12 +75,26 @@ export function PlayerTable({ rows, columns }: PlayerTableProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const [chosenColumn, setChosenColumn] = useState<StatisticColumn | 'number'>('goals');
+  const scrollViewRef = useRef<ScrollView>(null);
   const sortColumn = columns.find((column) => column === chosenColumn);
   const sortedRows = sortColumn ? sortRowsByColumn(rows, sortColumn) : rows;
   const sortOptions = [
     { value: 'number' as const, label: t('statistics.shirtNumber') },
     ...columns.map((column) => ({ value: column, label: t(`statistics.columns.${column}.name`) })),
   ];
+  const legend = columns.map((column) =>
+    t('statistics.legendEntry', {
+      abbreviation: t(`statistics.columns.${column}.abbreviation`),
+      name: t(`statistics.columns.${column}.name`),
+    }),
+  );
+
+  function sortAndRevealColumn(column: StatisticColumn | 'number'): void {
+    setChosenColumn(column);
+    const index = columns.findIndex((candidate) => candidate === column);
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, index - 1) * MIN_COLUMN_WIDTH });
+  }
+
   return (
     <Section
       title={t('statistics.players')}
@@ -88,7 +103,7 @@ export function PlayerTable({ rows, columns }: PlayerTableProps): ReactElement {
           label={t('statistics.sortPlayers')}
           options={sortOptions}
           value={sortColumn ?? 'number'}
-          onChange={setChosenColumn}
+          onChange={sortAndRevealColumn}
         />
       }
     >
@@ -120,7 +135,7 @@ export function PlayerTable({ rows, columns }: PlayerTableProps): ReactElement {
             </View>
           ))}
         </View>
-        <ScrollView horizontal contentContainerStyle={styles.columns}>
+        <ScrollView ref={scrollViewRef} horizontal contentContainerStyle={styles.columns}>
           {columns.map((column) => (
             <FigureColumn
               key={column}
@@ -132,6 +147,9 @@ export function PlayerTable({ rows, columns }: PlayerTableProps): ReactElement {
           ))}
         </ScrollView>
       </Card>
+      <AppText variant="secondary" aria-hidden>
+        {legend.join(' · ')}
+      </AppText>
     </Section>
   );
 }
@@ -140,7 +158,7 @@ const useStyles = createStylesHook((colors) => ({
   table: { flexDirection: 'row', padding: 0, gap: 0 },
   nameColumn: { width: '40%', maxWidth: 220 },
   columns: { flexGrow: 1 },
-  column: { flexGrow: 1, minWidth: 46 },
+  column: { flexGrow: 1, minWidth: MIN_COLUMN_WIDTH },
   sortedColumn: { backgroundColor: colors.background },
   headerCell: { height: MIN_TOUCH_SIZE, justifyContent: 'center' },
   cell: {

@@ -1,6 +1,6 @@
 import { AXIS_HEIGHT, createGridLine, createLabel, type Chart, type ChartShape } from './chart';
 
-export type EvaluationPoint = { readonly date: string; readonly evaluation: number };
+type EvaluationPoint = { readonly date: string; readonly evaluation: number };
 
 const EVALUATIONS = [1, 2, 3, 4, 5];
 const HEIGHT = 140;

@@ -9,7 +9,7 @@ export const SLOT_SIZE = 52;
 const MAX_SLOT_WIDTH = 88;
 
 /** x and y are the centre of the slot. */
-export type SlotBox = Point & { readonly width: number };
+type SlotBox = Point & { readonly width: number };
 
 function isInSameRow(left: Point, right: Point): boolean {
   return Math.abs(left.y - right.y) < SLOT_SIZE;

@@ -3,7 +3,7 @@ import { parseBoardOrEmpty } from '../board/boardCodec';
 import { listPlayerPositions, type PlayerPosition } from '../board/boardQueries';
 import type { LineupFormation } from './lineupFormation';
 
-export type LineupFields = Pick<
+type LineupFields = Pick<
   FieldsOf<'matches'>,
   'lineup' | 'positionIdByPlayerId' | 'goalkeeperId' | 'bench'
 >;

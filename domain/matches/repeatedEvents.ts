@@ -1,3 +1,5 @@
+import { uniqWith } from 'es-toolkit/array';
+
 import type { MatchStat } from '../../schemas/collections';
 import type { StatType } from '../../schemas/stats';
 import { compareRecordingOrder } from './orderStats';
@@ -35,11 +37,15 @@ export function findReplaceableShot(
 /** Two records of what is probably one event. `redundant` has no more detail than `original`. */
 export type DuplicatePair = { readonly original: MatchStat; readonly redundant: MatchStat };
 
-function isSameEvent(left: MatchStat, right: MatchStat): boolean {
-  const isSameRecorder =
+function isSameRecorder(left: MatchStat, right: MatchStat): boolean {
+  return (
     left.createdBy === right.createdBy &&
-    left.creationVersion.deviceId === right.creationVersion.deviceId;
-  if (isSameRecorder || left.type !== right.type) return false;
+    left.creationVersion.deviceId === right.creationVersion.deviceId
+  );
+}
+
+function isSameEvent(left: MatchStat, right: MatchStat): boolean {
+  if (isSameRecorder(left, right) || left.type !== right.type) return false;
   const isSamePlayer = !left.playerId || !right.playerId || left.playerId === right.playerId;
   // An untimed stat can repeat any other: a result may be entered before the live log has synced.
   const isUntimed = left.period === null || right.period === null;
@@ -53,6 +59,7 @@ function countDetails({ period, playerId, assistPlayerId, isOwnGoal }: MatchStat
 /** Pairs the goals and cards that two devices both recorded. A stat is in at most one pair. */
 export function findDuplicatePairs(stats: readonly MatchStat[]): DuplicatePair[] {
   const candidates = stats.filter(({ type }) => DUPLICATE_TYPES.includes(type));
+  if (uniqWith(candidates, isSameRecorder).length < 2) return [];
   const unpairedStats: MatchStat[] = [];
   const pairs: DuplicatePair[] = [];
   for (const stat of candidates.sort(compareRecordingOrder)) {

@@ -5,7 +5,7 @@ import { compareText } from '../../domain/text/compareText';
 import type { Match } from '../../schemas/collections';
 import { createSelector } from '../createSelector';
 
-export type DatedMatch = { readonly match: Match; readonly start: number };
+type DatedMatch = { readonly match: Match; readonly start: number };
 
 const selectMatchesByTeamId = createSelector([(state) => state.records.matches], (matches) =>
   groupBy([...matches.values()], (match) => match.teamId),

@@ -21,7 +21,7 @@ export function selectMatchScore(state: AppState, matchId: string): MatchScore |
 }
 
 /** A team's final matches, oldest first. */
-export const selectTeamResults = createSelector(
+const selectTeamResults = createSelector(
   [selectTeamMatches, (state) => state.matchSummaries],
   (matches, summaries): readonly MatchResult[] =>
     matches
@@ -57,7 +57,7 @@ export const selectSeasonReport = createSelector(
   buildSeasonReport,
 );
 
-export type PlayerCareer = {
+type PlayerCareer = {
   readonly career: PlayerTotals;
   /** The seasons in which the player appeared, newest first. */
   readonly seasons: readonly { readonly season: string; readonly totals: PlayerTotals }[];

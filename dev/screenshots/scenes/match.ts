@@ -108,6 +108,12 @@ export const matchScenes: readonly Scene[] = [
     routes: [{ name: 'MatchReport', params: lastMatch }],
     interact: (page) => scrollToText(page, 'Timeline'),
   },
+  {
+    name: 'match-report-legend',
+    store,
+    routes: [{ name: 'MatchReport', params: lastMatch }],
+    interact: (page) => page.getByText(/Min\sMinutes/).scrollIntoViewIfNeeded(),
+  },
   { name: 'match-report-not-started', store, routes: [{ name: 'MatchReport', params: nextMatch }] },
   {
     name: 'match-report-long-name',

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { APPLICATION_ID, SUBSCRIPTION_PRODUCT_IDS } from '../../../constants/products';
 import { STORE_TIMEOUT_MS, type StoreVerifier, type VerifiedPurchase } from './StoreVerifiers';
 
-export type AppStoreSettings = {
+type AppStoreSettings = {
   readonly productionUrl: string;
   readonly sandboxUrl: string;
   readonly issuerId: string;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { APPLICATION_ID, SUBSCRIPTION_PRODUCT_IDS } from '../../../constants/products';
 import { STORE_TIMEOUT_MS, type StoreVerifier } from './StoreVerifiers';
 
-export type PlayStoreSettings = {
+type PlayStoreSettings = {
   readonly baseUrl: string;
   readonly getAccessToken: () => Promise<string>;
 };

@@ -7,6 +7,8 @@ import { seedTeams } from '../../../dev/seed/seedTeams';
 import { playMatch } from '../../../dev/testing/playMatch';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { answerDialog, enterText, pressButton } from '../../../dev/testing/userActions';
+import { loadMatchStats } from '../../../state/records/writeRecords';
+import { enterResult } from '../../../state/scorebook/enterResult';
 
 const UNPICKED_MATCH_ID = 'u16-match-15';
 const createGoal = (number) => ({ type: 'goal', playerId: `u16-${number}` });
@@ -131,6 +133,17 @@ describe('match report', () => {
     await openReport();
 
     expect(screen.queryByRole('button', { name: 'Sort by Fouls' })).toBeNull();
+  });
+
+  it('shows no running score for a result entered afterwards', async () => {
+    const app = await renderClub(async (store) => {
+      await loadMatchStats(store, MATCH_IDS.u16Last);
+      enterResult(store, MATCH_IDS.u16Last, { goals: [], goalsAgainst: 1, shootout: null });
+    });
+
+    await app.navigate('MatchReport', { matchId: MATCH_IDS.u16Last });
+
+    expect(screen.getByLabelText('–, Their goal')).toBeOnTheScreen();
   });
 
   it('sorts the players by the tapped column', async () => {

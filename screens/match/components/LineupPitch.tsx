@@ -21,6 +21,8 @@ import { getFullName, getShortName } from '../../../domain/teams/playerNames';
 
 const TOKEN_SIZE = 34;
 const MAX_HEIGHT = 560;
+/** Keeps the whole pitch in view on a phone in landscape. */
+const MAX_WINDOW_HEIGHT_SHARE = 0.8;
 
 export function getSlotName(t: TFunction, slotIndex: number): string {
   return slotIndex === 0
@@ -42,14 +44,16 @@ export function LineupPitch({
   onPressSlot,
 }: LineupPitchProps): ReactElement {
   const { t } = useTranslation();
-  const [width, setWidth] = useState(useWindowDimensions().width - 2 * SPACING.gutter);
+  const windowSize = useWindowDimensions();
+  const [width, setWidth] = useState(windowSize.width - 2 * SPACING.gutter);
+  const maxHeight = Math.min(MAX_HEIGHT, windowSize.height * MAX_WINDOW_HEIGHT_SHARE);
   const viewport = useMemo(() => {
     const layout = createPitchLayout(formation);
     return fitViewport(formation, {
       width,
-      height: Math.min(MAX_HEIGHT, (width * layout.height) / layout.width),
+      height: Math.min(maxHeight, (width * layout.height) / layout.width),
     });
-  }, [formation, width]);
+  }, [formation, width, maxHeight]);
   const boxes = arrangeSlots(
     slots.map(({ position }) => {
       const { x, y } = toViewPoint(viewport, position);

@@ -257,6 +257,14 @@ describe('substitutions', () => {
     ]);
   });
 
+  it('records no goal for the second tap of a double tap on the sheet’s button', async () => {
+    await openLiveScorebook();
+    match.advanceTime(10);
+    for (const name of ['Substitution, Moreau', 'Make the change', 'Their goal'])
+      await pressButton(name);
+    expect(match.live.statistics.goalsAgainst).toBe(0);
+  });
+
   async function waitForSuggestion() {
     await openLiveScorebook();
     await pressButton('More options');

@@ -28,7 +28,7 @@ function usePhaseButtons({ match, onOpenBench, onOpenShootout }: ActionBarProps)
   const { t } = useTranslation();
   const flow = useMatchFlow(match);
   const { record } = useEventRecorder(match.id);
-  const isDoubleTap = useDoubleTapCheck(match.id, 'periodStart');
+  const isDoubleTap = useDoubleTapCheck(match.id);
   const { status, phase, period, benchCount, isLevel, hasShootout } = useLiveMatch(
     match,
     ({ status, clock, benchIds, statistics }) => ({

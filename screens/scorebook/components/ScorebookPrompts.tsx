@@ -93,7 +93,7 @@ export function RotationPrompt({
   const playHaptic = useHapticFeedback();
   const { getName } = usePlayerLookup();
   const { substitute } = useEventRecorder(match.id);
-  const isDoubleTap = useDoubleTapCheck(match.id, 'substitution');
+  const isDoubleTap = useDoubleTapCheck(match.id);
   const liveMatch = useLiveMatch(match, (value) => value);
   const elapsedSeconds = useClockValue(match, (value) => value);
   const { phase, period } = liveMatch.clock;
