@@ -1,7 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import { startOfDay } from 'date-fns/startOfDay';
-import { chunk, groupBy } from 'es-toolkit/array';
-import type { Firestore } from 'firebase-admin/firestore';
+import { chunk, groupBy, uniq } from 'es-toolkit/array';
+import type { DocumentData, Firestore, Query } from 'firebase-admin/firestore';
 
 import { getCollectionPath, mergeDocuments } from '../../../domain/records/recordDocuments';
 import { joinScheduleEntries } from '../../../domain/schedule/scheduleEntries';
@@ -14,24 +14,50 @@ import type { Dependencies } from '../createDependencies';
 
 const MAX_IN_FILTER_SIZE = 30;
 
-/** Returns the teams' undeleted records, each merged from its original and its replicas. */
-async function readTeamRecords<Name extends 'teams' | 'events' | 'matches'>(
+/** Runs `query` with an `in` filter on any number of `values`. */
+async function queryByValues(
+  query: Query,
+  fieldName: 'id' | 'teamId',
+  values: readonly string[],
+): Promise<DocumentData[]> {
+  const results = await Promise.all(
+    chunk(values, MAX_IN_FILTER_SIZE).map((part) => query.where(fieldName, 'in', part).get()),
+  );
+  return results.flatMap((result) => result.docs.map((snapshot) => snapshot.data()));
+}
+
+/** Returns the undeleted records among `ids`, each merged from its original and its replicas. */
+async function readRecords<Name extends 'teams' | 'events' | 'matches'>(
   firestore: Firestore,
   workspaceId: string,
   collection: Name,
-  teamIds: readonly string[],
+  ids: readonly string[],
 ): Promise<RecordOf<Name>[]> {
   const reference = firestore.collection(getCollectionPath(workspaceId, collection));
-  const results = await Promise.all(
-    chunk(teamIds, MAX_IN_FILTER_SIZE).map((ids) => reference.where('teamId', 'in', ids).get()),
+  const documents = (await queryByValues(reference, 'id', ids)).flatMap(
+    (data) => parseRecordDocument(collection, data) ?? [],
   );
-  const documents = results
-    .flatMap((result) => result.docs)
-    .flatMap((snapshot) => parseRecordDocument(collection, snapshot.data()) ?? []);
   return Object.values(groupBy(documents, (document) => document.id)).flatMap((recordDocuments) => {
     const record = mergeDocuments<Name>(collection, recordDocuments);
     return record?.deletedAt === null ? [record] : [];
   });
+}
+
+/**
+ * Returns the events of which any document ends at todayStart or later, so past seasons are never
+ * read. Another document of the event may still move it into the past or delete it.
+ */
+async function listUpcomingEventIds(
+  firestore: Firestore,
+  workspaceId: string,
+  teamIds: readonly string[],
+  todayStart: number,
+): Promise<string[]> {
+  const query = firestore
+    .collection(getCollectionPath(workspaceId, 'events'))
+    .where('end', '>=', todayStart)
+    .select('id');
+  return uniq((await queryByValues(query, 'teamId', teamIds)).map(({ id }): string => id));
 }
 
 /** Rebuilds a schedule from the workspace's current records. Returns null when no team is left. */
@@ -41,14 +67,16 @@ export async function readLiveSchedule(
   document: SharedDocument,
   context: TextContext,
 ): Promise<SharedDocument | null> {
+  const { teamIds, region } = document;
+  const todayStart = startOfDay(new TZDate(clock.getTime(), region.timeZone)).getTime();
+  const eventIds = await listUpcomingEventIds(firestore, workspaceId, teamIds, todayStart);
   const [teams, events, matches] = await Promise.all([
-    readTeamRecords(firestore, workspaceId, 'teams', document.teamIds),
-    readTeamRecords(firestore, workspaceId, 'events', document.teamIds),
-    readTeamRecords(firestore, workspaceId, 'matches', document.teamIds),
+    readRecords(firestore, workspaceId, 'teams', teamIds),
+    readRecords(firestore, workspaceId, 'events', eventIds),
+    readRecords(firestore, workspaceId, 'matches', eventIds),
   ]);
   if (teams.length === 0) return null;
   const matchesById = new Map(matches.map((match) => [match.id, match]));
   const entries = joinScheduleEntries(events, matchesById, teams);
-  const todayStart = startOfDay(new TZDate(clock.getTime(), document.region.timeZone)).getTime();
   return { ...document, ...buildScheduleContent({ teams, entries, todayStart }, context) };
 }

@@ -198,6 +198,19 @@ describe('a schedule link', () => {
     expect(await readPage(link)).not.toContain('Deleted ground');
   });
 
+  it('drops an event that a colleague’s replica moves into the past', async () => {
+    updateRecord(admin, 'events', 'u16-match-15', { location: 'Earlier ground' });
+    await syncNow(admin);
+    await syncNow(coach);
+    expect(await readPage(link)).toContain('Earlier ground');
+
+    const start = Date.UTC(2020, 0, 1);
+    updateRecord(coach, 'events', 'u16-match-15', { start, end: start });
+    await syncNow(coach);
+
+    expect(await readPage(link)).not.toContain('Earlier ground');
+  });
+
   it('shows no other team', async () => {
     expect(await readPage(link)).not.toContain('U10 ');
   });
