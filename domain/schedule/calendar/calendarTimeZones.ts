@@ -1,15 +1,18 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { memoize } from 'es-toolkit/function';
 import ICAL from 'ical.js';
+import { findIana } from 'windows-iana';
 
 import { AppError } from '../../errors/AppError';
 
 /** Finds "Europe/Warsaw" in a TZID with a vendor's prefix, such as "/mozilla.org/1/Europe/Warsaw". */
 const IANA_NAME_PATTERN = /(?:Africa|America|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/.+/;
+/** CLDR's code for the world, which selects a Windows zone's default IANA zone. */
+const DEFAULT_TERRITORY = '001';
 const HOURS_PER_DAY = 24;
 
 function getIanaName(tzid: string): string {
-  return IANA_NAME_PATTERN.exec(tzid)?.[0] ?? tzid;
+  return IANA_NAME_PATTERN.exec(tzid)?.[0] ?? findIana(tzid, DEFAULT_TERRITORY)[0] ?? tzid;
 }
 
 /**

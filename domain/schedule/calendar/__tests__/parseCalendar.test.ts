@@ -53,6 +53,8 @@ describe('times', () => {
       'DTSTART;TZID=/freeassociation.sourceforge.net/Tzfile/Europe/Warsaw:20270619T150000',
       [],
     ],
+    ['a Windows TZID without a VTIMEZONE', 'DTSTART;TZID=GMT Standard Time:20270619T140000', []],
+    ['a Windows X-WR-TIMEZONE', 'DTSTART:20270619T090000', ['X-WR-TIMEZONE:Eastern Standard Time']],
     ['X-WR-TIMEZONE', 'DTSTART:20270619T150000', ['X-WR-TIMEZONE:Europe/Warsaw']],
   ])('reads a start in %s', (_name, startLine, headerLines) => {
     setTimeZone('America/Los_Angeles');
