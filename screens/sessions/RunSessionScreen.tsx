@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -24,6 +24,7 @@ import { RunningBlock } from './components/RunningBlock';
 import { useSessionRun } from './hooks/useSessionRun';
 
 const MAX_NEXT_TITLE_LENGTH = 36;
+const MIN_STEP_INTERVAL_MS = 500;
 
 function SessionRunner({ session }: { readonly session: Session }): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -39,6 +40,7 @@ function SessionRunner({ session }: { readonly session: Session }): ReactElement
   const block = blocks[blockIndex];
   const nextBlock = blocks[blockIndex + 1];
   const nextTactic = useTactic(nextBlock?.tacticId ?? null);
+  const lastStepTime = useRef(-Infinity);
 
   if (!run || !block) {
     return (
@@ -47,6 +49,14 @@ function SessionRunner({ session }: { readonly session: Session }): ReactElement
       </ScreenLayout>
     );
   }
+
+  /** A double tap would skip a block, or finish the session from the last but one. */
+  const stepOnce = (step: () => void): void => {
+    const now = store.services.clock.getTime();
+    if (Math.abs(now - lastStepTime.current) < MIN_STEP_INTERVAL_MS) return;
+    lastStepTime.current = now;
+    step();
+  };
 
   const finishSession = (): void => {
     saveSessionRun(store, null);
@@ -63,7 +73,7 @@ function SessionRunner({ session }: { readonly session: Session }): ReactElement
           variant="outlined"
           label={t(blockIndex === 0 ? 'sessions.run.restart' : 'sessions.run.previous')}
           style={styles.previous}
-          onPress={() => openBlock(Math.max(blockIndex - 1, 0))}
+          onPress={() => stepOnce(() => openBlock(Math.max(blockIndex - 1, 0)))}
         />
         {nextBlock ? (
           <Button
@@ -71,14 +81,14 @@ function SessionRunner({ session }: { readonly session: Session }): ReactElement
               title: shortenText(getBlockTitle(nextBlock, nextTactic), MAX_NEXT_TITLE_LENGTH),
             })}
             style={styles.next}
-            onPress={() => openBlock(blockIndex + 1)}
+            onPress={() => stepOnce(() => openBlock(blockIndex + 1))}
           />
         ) : (
           <Button
             icon="checkmark"
             label={t('sessions.run.finish')}
             style={styles.next}
-            onPress={finishSession}
+            onPress={() => stepOnce(finishSession)}
           />
         )}
       </View>

@@ -50,6 +50,8 @@ function SessionPlanner({ session }: SessionProps): ReactElement {
 
   const handleDuplicate = (): Promise<boolean> =>
     runAction(() => {
+      // The second tap of a double tap arrives after the first has replaced the screen.
+      if (!navigation.isFocused()) return;
       const copy = duplicateSession(store, session);
       navigation.dispatch(StackActions.replace('SessionPlanner', { sessionId: copy.id }));
       showToast({ message: t('sessions.planner.duplicated') });

@@ -49,6 +49,8 @@ export function ImportPreview({ file, team, onChangeTeam }: ImportPreviewProps):
   const needsOwnSide = ownSide === null && rows.some((row) => row.status === 'excluded');
 
   const submitRows = (): void => {
+    // The second tap of a double tap arrives after the first has closed the screen.
+    if (!navigation.isFocused()) return;
     importRows(store, rows, { team, ...defaults });
     allowExit();
     navigation.goBack();

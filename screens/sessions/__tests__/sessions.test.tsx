@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -40,6 +40,14 @@ async function openNewSession() {
   await pressButton('New session');
   await enterText('Title', 'Finishing');
   return app;
+}
+
+function pressTwice(name) {
+  const button = screen.getByRole('button', { name });
+  return act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
 }
 
 afterEach(resetTimeZone);
@@ -124,6 +132,29 @@ describe('the planner', () => {
     expect(screen.getByLabelText('Coaching points')).toHaveDisplayValue('Attack the near post');
   });
 
+  it('keeps notes that synced while the block’s minutes were being edited', async () => {
+    const app = await openPlanner();
+    await pressText('Both sides, five each.');
+    const blocks = app.store
+      .getState()
+      .records.sessions.get(SESSION_ID)
+      .blocks.map((block) => ({ ...block, notes: 'From the tablet' }));
+    await act(async () => updateRecord(app.store, 'sessions', SESSION_ID, { blocks }));
+    await pressButton('30');
+    await pressButton('Done');
+    expect(app.store.getState().records.sessions.get(SESSION_ID).blocks.at(-1)).toMatchObject({
+      minutes: 30,
+      notes: 'From the tablet',
+    });
+  });
+
+  it('makes one copy for a double tap on Duplicate', async () => {
+    const app = await openPlanner();
+    const sessionCount = app.store.getState().records.sessions.size;
+    await pressTwice('Duplicate');
+    expect(app.store.getState().records.sessions.size).toBe(sessionCount + 1);
+  });
+
   it('restores a removed block at its index', async () => {
     await openPlanner();
     await pressText('Go on the pass to the full-back.');
@@ -187,6 +218,13 @@ describe('running a session', () => {
     expect(screen.getByText('+2:00')).toBeOnTheScreen();
   });
 
+  it('skips no block for a double tap on Next', async () => {
+    await startRun();
+    await pressButton(/^Next/);
+    await pressButton(/^Next/);
+    expect(screen.getByText('Block 2 of 3')).toBeOnTheScreen();
+  });
+
   it('resumes its block after the app was killed', async () => {
     const app = await startRun();
     await pressButton('Next: High press 4-4-2');
@@ -196,10 +234,11 @@ describe('running a session', () => {
   });
 
   it('starts from the first block after it was finished', async () => {
-    await startRun();
-    await pressButton(/^Next/);
-    await pressButton(/^Next/);
-    await pressButton('Finish session');
+    const { services } = await startRun();
+    for (const name of [/^Next/, /^Next/, 'Finish session']) {
+      services.clock.advance(MINUTE_MS);
+      await pressButton(name);
+    }
     await pressButton('Run session');
     expect(screen.getByText('Block 1 of 3')).toBeOnTheScreen();
   });

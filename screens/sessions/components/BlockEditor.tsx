@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit/object';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -30,6 +31,14 @@ export function BlockEditor({ session }: { readonly session: Session }): ReactEl
   const [editedBlock, setEditedBlock] = useState<SessionBlock | null>(null);
   const { id: sessionId, blocks } = session;
   const editedIndex = blocks.findIndex(({ id }) => id === editedBlock?.id);
+  const storedBlock = blocks[editedIndex];
+
+  /** Writes only the changed values, so an edit that synced while the sheet was open survives. */
+  const handleSubmit = (values: SessionBlock): Promise<boolean> => {
+    const changes = pickBy(values, (value, name) => value !== editedBlock?.[name]);
+    const block = { ...(storedBlock ?? values), ...changes };
+    return runAction(() => saveBlock(store, sessionId, block));
+  };
 
   const handleRemove = (block: SessionBlock): Promise<boolean> =>
     runAction(() => {
@@ -101,8 +110,8 @@ export function BlockEditor({ session }: { readonly session: Session }): ReactEl
       {editedBlock && (
         <BlockSheet
           block={editedBlock}
-          onSubmit={(block) => runAction(() => saveBlock(store, sessionId, block))}
-          onRemove={editedIndex === -1 ? undefined : () => handleRemove(editedBlock)}
+          onSubmit={handleSubmit}
+          onRemove={storedBlock && (() => handleRemove(storedBlock))}
           onClose={() => setEditedBlock(null)}
         />
       )}
