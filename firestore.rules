@@ -158,9 +158,10 @@ service cloud.firestore {
         && (data.importUid == null || isText(data.importUid, 0, 500));
     }
     function isValidAttendance(data) {
-      return hasFields(data, ['teamId', 'statusByPlayerId'])
+      return hasFields(data, ['teamId', 'statusByPlayerId', 'markedAtByPlayerId'])
         && isId(data.teamId)
-        && data.statusByPlayerId.values().hasOnly(['present', 'late', 'absent', 'excused']);
+        && data.statusByPlayerId.values().hasOnly(['present', 'late', 'absent', 'excused'])
+        && data.markedAtByPlayerId is map;
     }
     function isValidMatch(data) {
       return hasFields(data, ['teamId', 'opponent', 'competition', 'season', 'homeAway',

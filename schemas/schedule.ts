@@ -34,4 +34,7 @@ export type AttendanceStatus = (typeof ATTENDANCE_STATUSES)[number];
 export const attendanceFieldsSchema = z.object({
   teamId: recordIdSchema,
   statusByPlayerId: z.record(recordIdSchema, z.enum(ATTENDANCE_STATUSES)),
+  /** When each player was last marked or cleared individually. Entries are never removed. */
+  markedAtByPlayerId: z.record(recordIdSchema, timestampSchema),
 });
+export type AttendanceMarks = Omit<z.infer<typeof attendanceFieldsSchema>, 'teamId'>;

@@ -44,7 +44,7 @@ function seedAttendance(store: AppStore, teamId: string): void {
           return [player.id, EXCEPTIONS[remainder] ?? 'present'];
         }),
       );
-      transaction.create('attendance', { teamId, statusByPlayerId }, id);
+      transaction.create('attendance', { teamId, statusByPlayerId, markedAtByPlayerId: {} }, id);
     });
   });
 }

@@ -1,7 +1,13 @@
 import { mapValues } from 'es-toolkit/object';
 
-import { COLLECTIONS, type CollectionName, type RecordOf } from '../../schemas/collections';
+import {
+  COLLECTIONS,
+  type Attendance,
+  type CollectionName,
+  type RecordOf,
+} from '../../schemas/collections';
 import type { RecordMetadata, Version } from '../../schemas/recordMetadata';
+import { mergeAttendanceMarks } from '../schedule/attendance';
 import { compareVersions, getFieldVersion } from './versions';
 
 /** The fields of each collection's schema. */
@@ -50,6 +56,10 @@ export function mergeRecords<Name extends CollectionName>(
     const version = getFieldVersion(winner, fieldName);
     values[fieldName] = getFieldValue(winner, fieldName);
     if (compareVersions(version, creationVersion) !== 0) fieldVersions[fieldName] = version;
+  }
+  // Two coaches mark different players of one event, so attendance merges by player.
+  if (collection === 'attendance') {
+    Object.assign(values, mergeAttendanceMarks(local as Attendance, remote as Attendance));
   }
 
   const seenVersions: Record<string, number> = { ...remote.seenVersions };

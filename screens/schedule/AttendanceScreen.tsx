@@ -18,14 +18,13 @@ import type { ScheduleEntry } from '../../domain/schedule/scheduleEntries';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import { useHapticFeedback } from '../../hooks/useHapticFeedback';
 import { useRunAction } from '../../hooks/useRunAction';
-import type { AttendanceStatus } from '../../schemas/schedule';
 import { selectActor } from '../../state/account/accountSelectors';
 import {
   selectAttendance,
   selectAttendees,
   selectPresentPlayerIds,
 } from '../../state/schedule/attendanceSelectors';
-import { setAttendanceStatus } from '../../state/schedule/saveAttendance';
+import { setAttendanceStatus, setRemainingPresent } from '../../state/schedule/saveAttendance';
 import { selectScheduleEntry } from '../../state/schedule/scheduleSelectors';
 import { AttendanceRow } from './components/AttendanceRow';
 
@@ -40,9 +39,9 @@ function AttendanceSheet({ event, match, team }: ScheduleEntry): ReactElement {
   const count = useAppState((state) => selectPresentPlayerIds(state, event.id)?.length);
   const unmarkedIds = players.map(({ id }) => id).filter((id) => !statuses?.[id]);
 
-  const setStatus = (playerIds: readonly string[], status: AttendanceStatus): void => {
+  const saveMarks = (action: () => void): void => {
     playHaptic('selection');
-    void runAction(() => setAttendanceStatus(store, event, playerIds, status));
+    void runAction(action);
   };
 
   const dateText = store.dateFormatter.formatDate(event.start, 'weekdayDayMonth');
@@ -71,8 +70,10 @@ function AttendanceSheet({ event, match, team }: ScheduleEntry): ReactElement {
     unmarkedIds.length > 0 ? (
       <Button
         icon="checkmark-done"
-        label={t(`schedule.attendance.${statuses ? 'markRestPresent' : 'markAllPresent'}`)}
-        onPress={() => setStatus(unmarkedIds, 'present')}
+        label={t(
+          `schedule.attendance.${count === undefined ? 'markAllPresent' : 'markRestPresent'}`,
+        )}
+        onPress={() => saveMarks(() => setRemainingPresent(store, event, unmarkedIds))}
       />
     ) : (
       <Button
@@ -103,7 +104,9 @@ function AttendanceSheet({ event, match, team }: ScheduleEntry): ReactElement {
               player={item}
               kitColor={team.kitColor}
               status={statuses?.[item.id]}
-              onChange={(status) => setStatus([item.id], status)}
+              onChange={(status) =>
+                saveMarks(() => setAttendanceStatus(store, event, item.id, status))
+              }
             />
           </CardSegment>
         )}

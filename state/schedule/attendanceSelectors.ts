@@ -19,7 +19,9 @@ export function selectAttendance({ records }: AppState, eventId: string): Attend
 export const selectPresentPlayerIds = createSelector(
   [selectAttendance, (state) => state.records.players],
   (attendance, players): readonly string[] | null =>
-    attendance ? listPresentPlayerIds(attendance).filter((id) => players.has(id)) : null,
+    attendance && Object.keys(attendance.statusByPlayerId).length > 0
+      ? listPresentPlayerIds(attendance).filter((id) => players.has(id))
+      : null,
 );
 
 const selectCountedAttendanceByTeamId = createSelector(

@@ -1,19 +1,38 @@
+import { markAttendance, markRemainingPresent } from '../../domain/schedule/attendance';
 import type { ScheduleEvent } from '../../schemas/collections';
-import type { AttendanceStatus } from '../../schemas/schedule';
+import type { AttendanceMarks, AttendanceStatus } from '../../schemas/schedule';
 import type { AppStore } from '../AppState';
 import { createRecord } from '../records/writeRecords';
-import { selectAttendance } from './attendanceSelectors';
 
-/** Gives `status` to playerIds, and keeps the status of every other player. */
-export function setAttendanceStatus(
+const NO_MARKS: AttendanceMarks = { statusByPlayerId: {}, markedAtByPlayerId: {} };
+
+function editMarks(
   store: AppStore,
   { id, teamId }: ScheduleEvent,
-  playerIds: readonly string[],
-  status: AttendanceStatus,
+  edit: (marks: AttendanceMarks) => AttendanceMarks,
 ): void {
-  const statusByPlayerId = {
-    ...selectAttendance(store.getState(), id)?.statusByPlayerId,
-    ...Object.fromEntries(playerIds.map((playerId) => [playerId, status])),
-  };
-  createRecord(store, 'attendance', { teamId, statusByPlayerId }, id);
+  const { records, deletedRecords } = store.getState();
+  // A deleted record's marks are kept, because a merge on another device would bring them back.
+  const marks = records.attendance.get(id) ?? deletedRecords.attendance.get(id) ?? NO_MARKS;
+  createRecord(store, 'attendance', { teamId, ...edit(marks) }, id);
+}
+
+/** An undefined `status` clears the player's mark. */
+export function setAttendanceStatus(
+  store: AppStore,
+  event: ScheduleEvent,
+  playerId: string,
+  status: AttendanceStatus | undefined,
+): void {
+  const now = store.services.clock.getTime();
+  editMarks(store, event, (marks) => markAttendance(marks, playerId, status, now));
+}
+
+/** Marks those of playerIds who have no status as present. */
+export function setRemainingPresent(
+  store: AppStore,
+  event: ScheduleEvent,
+  playerIds: readonly string[],
+): void {
+  editMarks(store, event, (marks) => markRemainingPresent(marks, playerIds));
 }

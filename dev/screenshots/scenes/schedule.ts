@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 import { updateRecord } from '../../../state/records/writeRecords';
 import { createEvents, getNewEventValues } from '../../../state/schedule/saveEvent';
-import { setAttendanceStatus } from '../../../state/schedule/saveAttendance';
+import { setAttendanceStatus, setRemainingPresent } from '../../../state/schedule/saveAttendance';
 import { seedClub } from '../../seed/seedClub';
 import { MATCH_IDS, U16_TEAM_ID } from '../../seed/seedIds';
 import { seedTeams } from '../../seed/seedTeams';
@@ -62,10 +62,10 @@ function seedLongNames(store: TestStore): void {
 function markExceptions(store: TestStore): void {
   const event = store.getState().records.events.get(MATCH_IDS.u16Next);
   if (!event) return;
-  setAttendanceStatus(store, event, ['u16-1', 'u16-2', 'u16-4', 'u16-7', 'u16-8'], 'present');
-  setAttendanceStatus(store, event, ['u16-3'], 'late');
-  setAttendanceStatus(store, event, ['u16-5'], 'absent');
-  setAttendanceStatus(store, event, ['u16-6'], 'excused');
+  setRemainingPresent(store, event, ['u16-1', 'u16-2', 'u16-4', 'u16-7', 'u16-8']);
+  setAttendanceStatus(store, event, 'u16-3', 'late');
+  setAttendanceStatus(store, event, 'u16-5', 'absent');
+  setAttendanceStatus(store, event, 'u16-6', 'excused');
 }
 
 export const scheduleScenes: readonly Scene[] = [

@@ -82,7 +82,11 @@ export function createSampleFields(teamId = U16_TEAM_ID, authorId = 'admin-user'
       seriesId: 'series-1',
       importUid: 'fixture-1',
     },
-    attendance: { teamId, statusByPlayerId: { 'player-1': 'present' } },
+    attendance: {
+      teamId,
+      statusByPlayerId: { 'player-1': 'present' },
+      markedAtByPlayerId: { 'player-1': 1 },
+    },
     matches: {
       teamId,
       opponent: 'Northgate',

@@ -170,6 +170,15 @@ describe('an event', () => {
     await pressButton('Done');
     expect(screen.getByText('15 of 16 here')).toBeOnTheScreen();
   });
+
+  it('has no attendance once a mistaken mark is cleared', async () => {
+    await openSecondTraining();
+    await pressText('Attendance');
+    await pressButton('Ren Ito: Not set');
+    await pressButton('Choose a status for Ren Ito');
+    await pressText('Not set');
+    expect(screen.getByRole('button', { name: 'Everyone is here' })).toBeOnTheScreen();
+  });
 });
 
 describe('the list and the month', () => {
@@ -251,6 +260,16 @@ describe('fixture import', () => {
     expect(listRecords(app, 'matches')).toMatchObject([
       { opponent: 'Hill', homeAway: 'away', competition: 'Division 2' },
     ]);
+  });
+
+  it('imports once for a double tap', async () => {
+    const app = await openLeagueFile();
+    const button = screen.getByRole('button', { name: 'Import 1 event' });
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    expect(listRecords(app, 'matches')).toHaveLength(1);
   });
 
   it('applies a correction from the preview', async () => {

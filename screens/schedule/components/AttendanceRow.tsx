@@ -23,7 +23,7 @@ type AttendanceRowProps = {
   readonly player: Player;
   readonly kitColor: string;
   readonly status: AttendanceStatus | undefined;
-  readonly onChange: (status: AttendanceStatus) => void;
+  readonly onChange: (status: AttendanceStatus | undefined) => void;
 };
 
 /** A tap switches between present and absent. The menu offers every status. */
@@ -36,7 +36,9 @@ export function AttendanceRow({
   const { t } = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
   const name = getFullName(player);
-  const statusText = status ? t(`schedule.attendance.statuses.${status}`) : t('common.notSet');
+  const getStatusText = (value: AttendanceStatus | undefined): string =>
+    value ? t(`schedule.attendance.statuses.${value}`) : t('common.notSet');
+  const statusText = getStatusText(status);
   const color = status ? TONE_COLORS[STATUS_STYLES[status].tone].text : 'outline';
   return (
     <>
@@ -72,12 +74,12 @@ export function AttendanceRow({
       {isChoosing && (
         <OptionSheet<AttendanceStatus | undefined>
           title={name}
-          options={ATTENDANCE_STATUSES.map((value) => ({
+          options={[...ATTENDANCE_STATUSES, undefined].map((value) => ({
             value,
-            label: t(`schedule.attendance.statuses.${value}`),
+            label: getStatusText(value),
           }))}
           value={status}
-          onChange={(value) => value && onChange(value)}
+          onChange={onChange}
           onClose={() => setIsChoosing(false)}
         />
       )}

@@ -142,7 +142,7 @@ describe('matches', () => {
   it('restores a deleted match with its attendance', async () => {
     const store = await createStore();
     const [id] = addEvents(store, MATCH);
-    setAttendanceStatus(store, getEvent(store, id), ['u16-1'], 'present');
+    setAttendanceStatus(store, getEvent(store, id), 'u16-1', 'present');
     restoreEvents(store, deleteEvents(store, getEvent(store, id), 'single'));
     expect(selectScheduleEntry(store.getState(), id).match.opponent).toBe('Oak Park');
     expect(selectPresentPlayerIds(store.getState(), id)).toEqual(['u16-1']);
@@ -165,7 +165,7 @@ describe('attendance rate', () => {
     const store = await createStore();
     const ids = addEvents(store, SERIES);
     statuses.forEach((status, index) =>
-      setAttendanceStatus(store, getEvent(store, ids[index]), ['u16-9'], status),
+      setAttendanceStatus(store, getEvent(store, ids[index]), 'u16-9', status),
     );
     return store;
   }

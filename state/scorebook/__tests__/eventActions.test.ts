@@ -231,7 +231,7 @@ describe('the squad', () => {
       writeRecords(store, (transaction) =>
         transaction.create(
           'attendance',
-          { teamId: match.record.teamId, statusByPlayerId },
+          { teamId: match.record.teamId, statusByPlayerId, markedAtByPlayerId: {} },
           match.id,
         ),
       ),
