@@ -44,7 +44,11 @@ export const match = {
       'This match is {{playersPerSide}}-a-side, but that tactic’s home side has {{count}}.',
     goalkeeper: 'Goalkeeper',
     goalkeeperInitials: 'GK',
-    position: 'Position {{number}}',
+    positions: {
+      defence: { left: 'Left back', centre: 'Centre back', right: 'Right back' },
+      midfield: { left: 'Left midfield', centre: 'Centre midfield', right: 'Right midfield' },
+      attack: { left: 'Left forward', centre: 'Centre forward', right: 'Right forward' },
+    },
     slot: '{{position}}: {{name}}',
     empty: 'Empty',
     clear: 'Leave empty',

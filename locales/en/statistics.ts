@@ -27,7 +27,7 @@ export const statistics = {
   players: 'Players',
   sortPlayers: 'Sort players',
   sortBy: 'Sort by {{column}}',
-  legendEntry: '{{abbreviation}}\u00a0{{name}}',
+  legendEntry: '{{abbreviation}}:\u00a0{{name}}',
   shirtNumber: 'Shirt number',
   deletedPlayer: 'Deleted player',
   ownGoal: 'Own goal',

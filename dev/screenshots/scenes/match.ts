@@ -112,7 +112,7 @@ export const matchScenes: readonly Scene[] = [
     name: 'match-report-legend',
     store,
     routes: [{ name: 'MatchReport', params: lastMatch }],
-    interact: (page) => page.getByText(/Min\sMinutes/).scrollIntoViewIfNeeded(),
+    interact: (page) => page.getByText(/Min:\sMinutes/).scrollIntoViewIfNeeded(),
   },
   { name: 'match-report-not-started', store, routes: [{ name: 'MatchReport', params: nextMatch }] },
   {

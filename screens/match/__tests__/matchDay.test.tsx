@@ -40,6 +40,19 @@ describe('line-up', () => {
     });
   });
 
+  it('names each position after its line and side', async () => {
+    const app = await renderClub(seedLibrary);
+
+    await app.navigate('Lineup', { matchId: MATCH_IDS.u16Next });
+
+    for (const name of [
+      'Left back: Tiago Costa',
+      'Centre midfield: Karim Haddad',
+      'Right forward: Luc Moreau',
+    ])
+      expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
   it('copies the last line-up', async () => {
     const app = await renderClub(seedLibrary);
     await app.navigate('Lineup', { matchId: UNPICKED_MATCH_ID });

@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -16,6 +15,7 @@ import {
   type PitchSettings,
 } from '../../../domain/board/pitchLayout';
 import { arrangeSlots, SLOT_SIZE } from '../../../domain/lineups/arrangeSlots';
+import { getSlotName } from '../../../domain/lineups/getSlotName';
 import type { LineupSlot } from '../../../domain/lineups/lineup';
 import { getFullName, getShortName } from '../../../domain/teams/playerNames';
 
@@ -23,12 +23,6 @@ const TOKEN_SIZE = 34;
 const MAX_HEIGHT = 560;
 /** Keeps the whole pitch in view on a phone in landscape. */
 const MAX_WINDOW_HEIGHT_SHARE = 0.8;
-
-export function getSlotName(t: TFunction, slotIndex: number): string {
-  return slotIndex === 0
-    ? t('match.lineup.goalkeeper')
-    : t('match.lineup.position', { number: slotIndex + 1 });
-}
 
 type LineupPitchProps = {
   readonly formation: PitchSettings;
@@ -73,7 +67,7 @@ export function LineupPitch({
             <Touchable
               key={index}
               accessibilityLabel={t('match.lineup.slot', {
-                position: getSlotName(t, index),
+                position: getSlotName(slots, index, t),
                 name: player ? getFullName(player) : t('match.lineup.empty'),
               })}
               onPress={() => onPressSlot(index)}

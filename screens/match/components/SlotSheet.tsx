@@ -1,11 +1,13 @@
+import { sortBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../../components/ui/BottomSheet';
 import { Button } from '../../../components/ui/Button';
+import { getSlotName } from '../../../domain/lineups/getSlotName';
 import { listStarters, type Lineup } from '../../../domain/lineups/lineup';
+import { isGoalkeeperPosition } from '../../../domain/teams/isGoalkeeperPosition';
 import type { Player } from '../../../schemas/collections';
-import { getSlotName } from './LineupPitch';
 import { PlayerGroup } from './PlayerGroup';
 
 type SlotSheetProps = {
@@ -30,10 +32,14 @@ export function SlotSheet({
     onClose();
     onSelect(player);
   };
+  const bench =
+    slotIndex === 0
+      ? sortBy(lineup.bench, [({ position }) => Number(!isGoalkeeperPosition(position))])
+      : lineup.bench;
   const groupProps = { kitColor, onPress: selectPlayer };
   return (
     <BottomSheet
-      title={getSlotName(t, slotIndex)}
+      title={getSlotName(lineup.slots, slotIndex, t)}
       onClose={onClose}
       footer={
         currentPlayer && (
@@ -45,7 +51,7 @@ export function SlotSheet({
         )
       }
     >
-      <PlayerGroup title={t('match.lineup.bench')} players={lineup.bench} {...groupProps} />
+      <PlayerGroup title={t('match.lineup.bench')} players={bench} {...groupProps} />
       <PlayerGroup
         title={t('match.lineup.starters')}
         players={listStarters(lineup).filter((player) => player !== currentPlayer)}

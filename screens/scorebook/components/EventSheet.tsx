@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +14,6 @@ import {
   createEventFormSchema,
   getEventFieldFlags,
   getEventFormValues,
-  type EventFields,
 } from '../../../domain/matches/eventForm';
 import { getPeriodDurations } from '../../../domain/matches/liveMatch';
 import { useAppStore } from '../../../hooks/useAppStore';
@@ -68,18 +67,12 @@ function EventForm({ match, stat, onClose }: EventSheetProps): ReactElement {
   const isSubstitution = type === 'substitution';
   const types = periodDurations.length > 0 ? EVENT_TYPES : UNTIMED_EVENT_TYPES;
 
-  // The sheet stays mounted for a moment after a save, long enough for a second tap.
-  const isSavedRef = useRef(false);
-
-  async function saveEvent(fields: EventFields): Promise<void> {
-    if (isSavedRef.current) return;
-    await runAction(() => {
-      if (stat) correctEvent(store, stat, fields);
-      else addMissedEvent(store, match.id, fields);
-      isSavedRef.current = true;
-      onClose();
-    });
-  }
+  const save = handleSubmit(async (fields) => {
+    const isSaved = await runAction(() =>
+      stat ? correctEvent(store, stat, fields) : addMissedEvent(store, match.id, fields),
+    );
+    if (isSaved) onClose();
+  });
 
   async function remove(removedStat: MatchStat): Promise<void> {
     if (!(await runAction(() => removeEvent(store, removedStat)))) return;
@@ -160,7 +153,7 @@ function EventForm({ match, stat, onClose }: EventSheetProps): ReactElement {
             onPress={() => remove(stat)}
           />
         )}
-        <Button label={t('common.actions.save')} onPress={() => handleSubmit(saveEvent)()} />
+        <Button label={t('common.actions.save')} onPress={() => save()} />
       </FieldRow>
     </>
   );
