@@ -1,13 +1,14 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { findDropIndex } from '../../domain/lists/reordering';
 import { useHapticFeedback } from '../../hooks/useHapticFeedback';
 import { DRAG_ACTIVATION_OFFSETS, DragHandle } from './DragHandle';
 import { ReorderableRow, type RowDrag } from './ReorderableRow';
+import { useDragAutoScroll } from './useDragAutoScroll';
 
 type MoveHandler = (fromIndex: number, toIndex: number) => void;
 
@@ -32,24 +33,43 @@ function ReorderableRows<Item>({
   onDrop,
 }: ReorderableListProps<Item> & { readonly onDrop: MoveHandler }): ReactElement {
   const playHaptic = useHapticFeedback();
-  const drag = useSharedValue<RowDrag | null>(null);
+  const pointerDrag = useSharedValue<RowDrag | null>(null);
   const [heightsByKey, setHeightsByKey] = useState<Record<string, number>>({});
   const heights = items.map((item) => heightsByKey[getKey(item)] ?? UNMEASURED_ROW_HEIGHT);
+  const { listRef, scrolledDistance, startAutoScroll, stopAutoScroll } = useDragAutoScroll(
+    pointerDrag,
+    heights,
+  );
+  const drag = useDerivedValue(() => {
+    const currentDrag = pointerDrag.get();
+    const distance = scrolledDistance.get();
+    return (
+      currentDrag && { fromIndex: currentDrag.fromIndex, offset: currentDrag.offset + distance }
+    );
+  });
 
+  const startDrag = (fromIndex: number): void => {
+    playHaptic('selection');
+    startAutoScroll(fromIndex);
+  };
   const createGesture = (key: string, fromIndex: number): PanGesture =>
     Gesture.Pan()
       .withTestId(`reorder-${key}`)
       .activeOffsetY(DRAG_ACTIVATION_OFFSETS)
-      .onStart(() => scheduleOnRN(playHaptic, 'selection'))
-      .onUpdate(({ translationY }) => drag.set({ fromIndex, offset: translationY }))
+      .onStart(() => {
+        scrolledDistance.set(0);
+        scheduleOnRN(startDrag, fromIndex);
+      })
+      .onUpdate(({ translationY }) => pointerDrag.set({ fromIndex, offset: translationY }))
       .onEnd(({ translationY }, isSuccess) => {
-        const toIndex = findDropIndex(heights, fromIndex, translationY);
+        const toIndex = findDropIndex(heights, fromIndex, translationY + scrolledDistance.get());
+        scheduleOnRN(stopAutoScroll);
         if (isSuccess && toIndex !== fromIndex) scheduleOnRN(onDrop, fromIndex, toIndex);
-        else drag.set(null);
+        else pointerDrag.set(null);
       });
 
   return (
-    <View>
+    <View ref={listRef} collapsable={false}>
       {items.map((item, index) => {
         const key = getKey(item);
         const handle = (
@@ -79,7 +99,7 @@ function ReorderableRows<Item>({
   );
 }
 
-/** A card of rows that are reordered by a handle. It is not virtualised, and does not scroll. */
+/** A card of rows that are reordered by a handle. It is not virtualised; a drag scrolls its screen. */
 export function ReorderableList<Item>(props: ReorderableListProps<Item>): ReactElement {
   const [dropCount, setDropCount] = useState(0);
   // A drop remounts the rows, so that the new order and the reset transforms share one commit.

@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
+import { ScreenScrollView } from './ScreenScrollView';
 
 /** The content padding of a scrolling screen, for screens that bring their own list. */
 export const LIST_CONTENT_STYLE = {
@@ -52,7 +53,7 @@ export function ScreenLayout({
       <View style={[styles.column, !isFullWidth && styles.limitedColumn]}>
         {header}
         {isScrollable ? (
-          <KeyboardAwareScrollView
+          <ScreenScrollView
             bottomOffset={footerHeight + SPACING.xxl}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
@@ -63,7 +64,7 @@ export function ScreenLayout({
             ]}
           >
             {children}
-          </KeyboardAwareScrollView>
+          </ScreenScrollView>
         ) : (
           <View style={styles.body}>{children}</View>
         )}

@@ -33,14 +33,29 @@ export function moveItem<Item>(items: readonly Item[], fromIndex: number, toInde
 
 type Extent = { readonly top: number; readonly bottom: number };
 
-/** Returns the direction to scroll while pointerY is past an edge of `viewport` that hides rows. */
-export function getAutoScrollDirection(
-  pointerY: number,
-  list: Extent,
-  viewport: Extent,
-): -1 | 0 | 1 {
+/** Window coordinates at the start of a drag. */
+export type DragLayout = { readonly row: Extent; readonly list: Extent; readonly viewport: Extent };
+
+const SCROLL_POINTS_PER_MS = 0.45;
+
+/**
+ * Returns scrolledDistance after elapsedMs more of a drag by `translation` points. It changes while
+ * the row is dragged past an edge of the viewport, until that end of the list is visible.
+ */
+export function advanceAutoScroll(
+  { row, list, viewport }: DragLayout,
+  translation: number,
+  scrolledDistance: number,
+  elapsedMs: number,
+): number {
   'worklet';
-  if (pointerY < viewport.top && list.top < viewport.top) return -1;
-  if (pointerY > viewport.bottom && list.bottom > viewport.bottom) return 1;
-  return 0;
+  const step = elapsedMs * SCROLL_POINTS_PER_MS;
+  if (translation < 0 && row.top + translation < viewport.top)
+    return Math.min(scrolledDistance, Math.max(scrolledDistance - step, list.top - viewport.top));
+  if (translation > 0 && row.bottom + translation > viewport.bottom)
+    return Math.max(
+      scrolledDistance,
+      Math.min(scrolledDistance + step, list.bottom - viewport.bottom),
+    );
+  return scrolledDistance;
 }

@@ -4,7 +4,10 @@ import type { Page } from 'playwright-core';
 import { createFolder } from '../../../state/library/folderActions';
 import { copyTactic, deleteTactic } from '../../../state/library/tacticActions';
 import { selectTactic } from '../../../state/library/tacticSelectors';
-import { TACTIC_IDS } from '../../seed/seedIds';
+import { updateRecord } from '../../../state/records/writeRecords';
+import { buildBlock } from '../../../state/sessions/blockActions';
+import { seedClub } from '../../seed/seedClub';
+import { SESSION_ID, TACTIC_IDS } from '../../seed/seedIds';
 import { seedLibrary } from '../../seed/seedLibrary';
 import type { TestStore } from '../../testing/createTestStore';
 import type { Scene } from '../Scene';
@@ -53,7 +56,39 @@ async function startFolderDrag(page: Page): Promise<void> {
   await page.mouse.move(x, y + 95, { steps: 20 });
 }
 
+async function seedLongSession(testStore: TestStore): Promise<void> {
+  await seedClub(testStore);
+  const drills = [...testStore.getState().getStarterDrills().values()].slice(0, 12);
+  const blocks = drills.map((drill) => buildBlock(testStore, drill));
+  updateRecord(testStore, 'sessions', SESSION_ID, { blocks });
+}
+
+/** Holds the first block at the bottom of the window until the screen has scrolled to the last. */
+async function holdBlockAtBottom(page: Page): Promise<void> {
+  await page
+    .getByLabel(/^Reorder /)
+    .first()
+    .hover();
+  await page.mouse.down();
+  await page.mouse.move(300, (page.viewportSize()?.height ?? 0) - 140, { steps: 20 });
+  await page.waitForTimeout(4000);
+}
+
+const longSession = {
+  store: { seed: seedLongSession },
+  routes: [{ name: 'SessionPlanner', params: { sessionId: SESSION_ID } }],
+} as const;
+
 export const libraryScenes: readonly Scene[] = [
+  { name: 'reorder-scrolled', ...longSession, interact: holdBlockAtBottom },
+  {
+    name: 'reorder-dropped',
+    ...longSession,
+    async interact(page) {
+      await holdBlockAtBottom(page);
+      await page.mouse.up();
+    },
+  },
   { name: 'library-empty' },
   { name: 'library-tree', store },
   {

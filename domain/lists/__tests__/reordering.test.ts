@@ -1,4 +1,4 @@
-import { findDropIndex, getAutoScrollDirection, getShiftDirection, moveItem } from '../reordering';
+import { advanceAutoScroll, findDropIndex, getShiftDirection, moveItem } from '../reordering';
 
 describe('findDropIndex', () => {
   const heights = [50, 100, 50, 200];
@@ -30,20 +30,30 @@ describe('getShiftDirection', () => {
   });
 });
 
-describe('getAutoScrollDirection', () => {
-  const viewport = { top: 100, bottom: 700 };
+describe('advanceAutoScroll', () => {
+  const layout = {
+    row: { top: 300, bottom: 400 },
+    list: { top: -200, bottom: 900 },
+    viewport: { top: 100, bottom: 700 },
+  };
 
   it.each([
-    { pointerY: 50, list: { top: -200, bottom: 900 }, expectedDirection: -1 },
-    { pointerY: 750, list: { top: -200, bottom: 900 }, expectedDirection: 1 },
-    { pointerY: 400, list: { top: -200, bottom: 900 }, expectedDirection: 0 },
-    { pointerY: 50, list: { top: 100, bottom: 900 }, expectedDirection: 0 },
-  ])(
-    'returns $expectedDirection for pointerY $pointerY and list $list',
-    ({ pointerY, list, expectedDirection }) => {
-      expect(getAutoScrollDirection(pointerY, list, viewport)).toBe(expectedDirection);
-    },
-  );
+    ['scrolls up past the top edge', -250, 0, -45],
+    ['scrolls down past the bottom edge', 350, 0, 45],
+    ['keeps the distance between the edges', 100, 80, 80],
+    ['stops at the top of the list', -250, -290, -300],
+    ['stops at the bottom of the list', 350, 190, 200],
+  ])('%s', (_behaviour, translation, scrolledDistance, expectedDistance) => {
+    expect(advanceAutoScroll(layout, translation, scrolledDistance, 100)).toBe(expectedDistance);
+  });
+
+  it('does not scroll a list that is wholly visible', () => {
+    expect(advanceAutoScroll({ ...layout, list: { top: 200, bottom: 600 } }, 350, 0, 100)).toBe(0);
+  });
+
+  it('does not scroll while a partly hidden row is dragged away from its edge', () => {
+    expect(advanceAutoScroll({ ...layout, row: { top: 50, bottom: 150 } }, 10, 0, 100)).toBe(0);
+  });
 });
 
 describe('moveItem', () => {

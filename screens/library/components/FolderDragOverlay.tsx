@@ -11,7 +11,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Icon } from '../../../components/ui/Icon';
 import { ReorderableRow, type RowDrag } from '../../../components/ui/ReorderableRow';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../../constants/theme';
-import { getAutoScrollDirection } from '../../../domain/lists/reordering';
+import { advanceAutoScroll } from '../../../domain/lists/reordering';
 import { createStylesHook } from '../../../hooks/useTheme';
 import {
   FOLDER_ROW_HEIGHT,
@@ -19,8 +19,7 @@ import {
   type FolderDragOffsets,
 } from '../hooks/useFolderDrag';
 
-const EDGE_MARGIN = 110;
-const SCROLL_POINTS_PER_MS = 0.45;
+const EDGE_MARGIN = 85;
 
 export function FolderDragOverlay({
   siblings,
@@ -42,19 +41,16 @@ export function FolderDragOverlay({
   const listStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: listTop - scrollOffset.get() }],
   }));
-  useFrameCallback(({ timeSincePreviousFrame }) => {
-    const top = listTop - scrollOffset.get();
-    const rowCenter = rowTop + FOLDER_ROW_HEIGHT / 2 + translation.get();
-    const direction = getAutoScrollDirection(
-      rowCenter,
-      { top, bottom: top + listHeight },
-      viewport,
-    );
-    const distance = (timeSincePreviousFrame ?? 0) * SCROLL_POINTS_PER_MS;
-    // A row that starts inside EDGE_MARGIN scrolls only when it is dragged toward that edge.
-    if (direction * translation.get() > 0)
-      scrollOffset.set(scrollOffset.get() + direction * distance);
-  });
+  const layout = {
+    row: { top: rowTop, bottom: rowTop + FOLDER_ROW_HEIGHT },
+    list: { top: listTop, bottom: listTop + listHeight },
+    viewport,
+  };
+  useFrameCallback(({ timeSincePreviousFrame }) =>
+    scrollOffset.set(
+      advanceAutoScroll(layout, translation.get(), scrollOffset.get(), timeSincePreviousFrame ?? 0),
+    ),
+  );
 
   return (
     <Portal>
