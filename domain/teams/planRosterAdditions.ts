@@ -29,21 +29,25 @@ function haveDifferentBirthDates(left: PlayerValues, right: PlayerValues): boole
   return left.birthDate !== null && right.birthDate !== null && left.birthDate !== right.birthDate;
 }
 
-/** Pairs by name, one to one. Among namesakes, an equal shirt number is paired first. */
+/** The tests that pair namesakes, strongest evidence first. */
+const PAIRING_RULES: readonly ((stored: PlayerValues, profile: PlayerValues) => boolean)[] = [
+  (stored, profile) => stored.birthDate === profile.birthDate && stored.number === profile.number,
+  (stored, profile) => stored.birthDate !== null && stored.birthDate === profile.birthDate,
+  (stored, profile) => stored.number === profile.number,
+  (stored, profile) => !haveDifferentBirthDates(stored, profile),
+];
+
+/** Pairs by name, one to one. */
 function pairProfiles(
   profiles: readonly PlayerProfile[],
   storedProfiles: readonly StoredProfile[],
 ): Map<PlayerProfile, StoredProfile> {
   const unpairedByName = new Map(Object.entries(groupBy(storedProfiles, getNameKey)));
   const pairs = new Map<PlayerProfile, StoredProfile>();
-  for (const requiresEqualNumber of [true, false]) {
+  for (const isSamePerson of PAIRING_RULES) {
     for (const profile of profiles.filter((candidate) => !pairs.has(candidate))) {
       const namesakes = unpairedByName.get(getNameKey(profile)) ?? [];
-      const index = namesakes.findIndex((stored) =>
-        requiresEqualNumber
-          ? stored.number === profile.number
-          : !haveDifferentBirthDates(stored, profile),
-      );
+      const index = namesakes.findIndex((stored) => isSamePerson(stored, profile));
       if (index >= 0) pairs.set(profile, namesakes.splice(index, 1)[0] as StoredProfile);
     }
   }

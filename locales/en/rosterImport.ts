@@ -29,6 +29,13 @@ export const rosterImport = {
   },
   dateQuestion: 'Which date is {{text}}?',
   dateHint: 'The other birth dates are read the same way.',
+  numbering: {
+    question: 'Are these shirt numbers?',
+    keptHint: 'This looks like a numbered list. Its numbers are saved as shirt numbers.',
+    droppedHint: 'The players are saved without shirt numbers.',
+    keep: 'Shirt numbers',
+    drop: 'Just a list',
+  },
   players: 'Players',
   kinds: {
     restored: 'Archived. Comes back to the roster.',
@@ -57,8 +64,8 @@ export const rosterImport = {
   answerFirst: 'Answer the date question first',
   errors: {
     empty: 'There are no players in that. Check that it has a row for each player.',
-    notText:
-      'That isn’t readable as text. In your spreadsheet, save it as “CSV UTF-8” and try again.',
+    notUtf8:
+      'That isn’t a UTF-8 CSV file, so names would come out garbled. In Excel, choose Save As, then “CSV UTF-8”. Or copy the rows and paste them here.',
     unclosedQuote: 'Row {{rowNumber}} has a quotation mark out of place. Remove it and try again.',
     tooManyRows: 'That has more than {{maxRowCount}} rows. Import one team at a time.',
   },

@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { xor } from 'es-toolkit/array';
+import { intersection, xor } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,7 +29,7 @@ import { describeAdditions } from './teamText';
 
 /** Copies the chosen players to another team, or archives them. */
 export function PlayerSelectionScreen({ route }: ScreenProps<'PlayerSelection'>): ReactElement {
-  const { teamId, purpose, targetTeamId } = route.params;
+  const { teamId, purpose } = route.params;
   const store = useAppStore();
   const navigation = useNavigation();
   const runAction = useRunAction();
@@ -40,7 +40,10 @@ export function PlayerSelectionScreen({ route }: ScreenProps<'PlayerSelection'>)
   const roster = useAppState((state) => selectRoster(state, teamId));
   const otherTeams = useAppState(selectTeams).filter(({ id }) => id !== teamId);
   const rosterIds = roster.map((player) => player.id);
-  const [selectedIds, setSelectedIds] = useState(purpose === 'copy' ? rosterIds : []);
+  const [checkedIds, setCheckedIds] = useState(purpose === 'copy' ? rosterIds : []);
+  // A sync can remove a checked player or the target team while the screen is open.
+  const selectedIds = intersection(checkedIds, rosterIds);
+  const targetTeamId = otherTeams.find(({ id }) => id === route.params.targetTeamId)?.id;
   if (!team) return <MissingRecordScreen />;
 
   const header = <BackHeader title={t(`teams.${purpose}.title`)} subtitle={team.name} />;
@@ -62,8 +65,9 @@ export function PlayerSelectionScreen({ route }: ScreenProps<'PlayerSelection'>)
       showToast({ message: describeAdditions(t, counts) });
     });
   const applySelection = async (): Promise<void> => {
-    if (await (purpose === 'copy' ? copySelection() : archivePlayers(selectedIds)))
-      navigation.goBack();
+    const isApplied = await (purpose === 'copy' ? copySelection() : archivePlayers(selectedIds));
+    // After a double tap, a second goBack would close the team as well.
+    if (isApplied && navigation.isFocused()) navigation.goBack();
   };
   return (
     <ScreenLayout
@@ -87,7 +91,7 @@ export function PlayerSelectionScreen({ route }: ScreenProps<'PlayerSelection'>)
               player={player}
               kitColor={team.kitColor}
               isSelected={selectedIds.includes(player.id)}
-              onPress={() => setSelectedIds(xor(selectedIds, [player.id]))}
+              onPress={() => setCheckedIds(xor(selectedIds, [player.id]))}
             />
           </CardSegment>
         )}
@@ -116,7 +120,7 @@ export function PlayerSelectionScreen({ route }: ScreenProps<'PlayerSelection'>)
                 variant="text"
                 isCompact
                 label={t(isAllSelected ? 'teams.selection.none' : 'teams.selection.all')}
-                onPress={() => setSelectedIds(isAllSelected ? [] : rosterIds)}
+                onPress={() => setCheckedIds(isAllSelected ? [] : rosterIds)}
               />
             </ListToolbar>
           </View>

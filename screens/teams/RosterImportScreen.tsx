@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 
 import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
 import { showToast } from '../../components/ui/ToastOutlet';
+import { AppError } from '../../domain/errors/AppError';
 import { parseRoster, type ParsedRoster } from '../../domain/teams/parseRoster';
 import type { PlayerProfile } from '../../domain/teams/planRosterAdditions';
 import { MAX_ROSTER_MEGABYTES } from '../../domain/teams/roster/readRosterTable';
@@ -12,6 +13,7 @@ import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useRunAction';
 import { useToday } from '../../hooks/useToday';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { translateKey } from '../../locales/translateKey';
 import { pickTextFile } from '../../state/files/pickTextFile';
 import { addPlayerProfiles } from '../../state/teams/playerActions';
 import { selectManagedTeam } from '../../state/teams/playerSelectors';
@@ -29,17 +31,23 @@ export function RosterImportScreen({ route }: ScreenProps<'RosterImport'>): Reac
   const team = useAppState((state) => selectManagedTeam(state, teamId));
   const [pastedText, setPastedText] = useState('');
   const [roster, setRoster] = useState<ParsedRoster | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { allowExit } = useUnsavedChangesGuard(pastedText.trim() !== '' || roster !== null);
   if (!team) return <MissingRecordScreen />;
 
-  const previewText = (text: string): void => {
-    setRoster(parseRoster(text, today));
-    Keyboard.dismiss();
-  };
-  const previewFile = async (): Promise<void> => {
-    const file = await pickTextFile(store, MAX_ROSTER_MEGABYTES);
-    if (file) previewText(file.text);
-  };
+  // A refusal stays on screen, because its remedy is carried out in another app.
+  const previewRoster = (readText: () => Promise<string | undefined>): Promise<boolean> =>
+    runAction(async () => {
+      Keyboard.dismiss();
+      setErrorMessage(null);
+      try {
+        const text = await readText();
+        if (text !== undefined) setRoster(parseRoster(text, today));
+      } catch (error) {
+        if (!(error instanceof AppError)) throw error;
+        setErrorMessage(translateKey(t, error.messageKey, error.messageValues));
+      }
+    });
   const importProfiles = (profiles: readonly PlayerProfile[]): void => {
     showToast({ message: describeAdditions(t, addPlayerProfiles(store, teamId, profiles)) });
     allowExit();
@@ -57,9 +65,15 @@ export function RosterImportScreen({ route }: ScreenProps<'RosterImport'>): Reac
       team={team}
       pastedText={pastedText}
       isReading={isRunning}
-      onChangeText={setPastedText}
-      onPickFile={() => runAction(previewFile)}
-      onSubmitText={() => runAction(() => previewText(pastedText))}
+      errorMessage={errorMessage}
+      onChangeText={(text) => {
+        setPastedText(text);
+        setErrorMessage(null);
+      }}
+      onPickFile={() =>
+        previewRoster(async () => (await pickTextFile(store, MAX_ROSTER_MEGABYTES))?.text)
+      }
+      onSubmitText={() => previewRoster(async () => pastedText)}
     />
   );
 }

@@ -38,8 +38,8 @@ async function scrollDown(page: Page, distance: number): Promise<void> {
   await page.mouse.wheel(0, distance);
 }
 
-async function previewRoster(page: Page): Promise<void> {
-  await page.getByLabel('Or paste rows from a spreadsheet').fill(PASTED_ROSTER);
+async function previewRoster(page: Page, text = PASTED_ROSTER): Promise<void> {
+  await page.getByLabel('Or paste rows from a spreadsheet').fill(text);
   await pressButton(page, 'Check players');
 }
 
@@ -180,6 +180,18 @@ export const teamsScenes: readonly Scene[] = [
     interact: openReport,
   },
   { name: 'teams-import', store: club, routes: [importRoute] },
+  {
+    name: 'teams-import-numbered',
+    store: club,
+    routes: [importRoute],
+    interact: (page) => previewRoster(page, '1. Ana Ruiz (GK)\n2. Li Wei\n3. Bo Lee'),
+  },
+  {
+    name: 'teams-import-refused',
+    store: club,
+    routes: [importRoute],
+    interact: (page) => previewRoster(page, 'Zo\ufffd Berg'),
+  },
   { name: 'teams-import-preview', store: club, routes: [importRoute], interact: previewRoster },
   {
     name: 'teams-import-rows',

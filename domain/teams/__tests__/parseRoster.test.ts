@@ -74,6 +74,9 @@ describe('layouts', () => {
       '"Last, First" between semicolons',
       "7;Ruiz, Ana;FW\n1;van der Berg, Zoë;GK\n23;O'Neill, Li;DF",
     ],
+    ['a row index and no header', "1,Ana Ruiz,7,FW\n2,Zoë van der Berg,1,GK\n3,Li O'Neill,23,DF"],
+    ['spaces between the values', rows.replaceAll(',', ' ')],
+    ['positions in brackets', "7. Ana Ruiz (FW)\n1. Zoë van der Berg (GK)\n23. Li O'Neill (DF)"],
     ['a team column and no header', rows.replace(/^/gm, 'Riverside Girls,2027,')],
   ])('reads a roster with %s', (_layout, text) => {
     expect(parsePlayers(text)).toEqual(EXPECTED_PLAYERS);
@@ -86,6 +89,8 @@ describe('layouts', () => {
     ['- Ana Ruiz\n- Li Wei', null],
     ['7 Ana Ruiz\n8 Li Wei', 7],
     ['Ana Ruiz (#7)\nLi Wei (#8)', 7],
+    ['7.Ana Ruiz\n8.Li Wei', 7],
+    ['1) Ana Ruiz (7)\n2) Li Wei #9', 7],
   ])('reads the single column %j', (text, expectedNumber) => {
     expect(parsePlayers(text)[0]).toEqual(['Ana', 'Ruiz', expectedNumber, '']);
   });
@@ -96,6 +101,34 @@ describe('layouts', () => {
       'Li',
       'Bo',
     ]);
+  });
+
+  it('reads first names that are listed on one line', () => {
+    expect(parsePlayers('Ana, Li, Bo, Max').map(([firstName]) => firstName)).toEqual([
+      'Ana',
+      'Li',
+      'Bo',
+      'Max',
+    ]);
+  });
+
+  it.each(['Li Wing', 'ANA ST', 'Ana Ruiz (captain)'])(
+    'reads no position from the name %j',
+    (name) => {
+      expect(parsePlayers(`Name\n${name}`)[0][3]).toBe('');
+    },
+  );
+
+  it.each([
+    ['1. Ana Ruiz\n2. Li Wei', true],
+    ['1. Ana Ruiz\n2. Li Wei\n4. Bo Lee', true],
+    ['1.\tAna Ruiz\n2.\tLi Wei', true],
+    ['#,Name\n1,Ana Ruiz\n2,Li Wei', true],
+    ['1. Ana Ruiz (7)\n2. Li Wei (9)', false],
+    ['1,Ana Ruiz\n9,Li Wei', false],
+    ['Ana Ruiz\nLi Wei', false],
+  ])('reports isNumberedList for %j as %s', (text, expected) => {
+    expect(parseRoster(text, TODAY).isNumberedList).toBe(expected);
   });
 
   it('keeps a player who has one name', () => {
@@ -198,6 +231,12 @@ describe('contacts', () => {
     ]);
   });
 
+  it('reads a Number column of phone numbers as contacts', () => {
+    expect(parseRoster('Name,Number\nAna Ruiz,07700 900123').players[0].contacts).toMatchObject([
+      { phone: '07700 900123' },
+    ]);
+  });
+
   it('reads two addresses in one cell', () => {
     const [{ contacts }] = parseRoster(
       'Name,Email\nAna Ruiz,eva@mail.test; raul@mail.test',
@@ -245,7 +284,21 @@ describe('problems', () => {
 
   it.each([
     ['no rows', 'Name,No\n', 'rosterImport.errors.empty'],
-    ['undecodable bytes', 'Name\nZo\ufffd', 'rosterImport.errors.notText'],
+    [
+      'Windows-1252 bytes',
+      Buffer.from('Name\nZoë', 'latin1').toString(),
+      'rosterImport.errors.notUtf8',
+    ],
+    [
+      'UTF-16 bytes',
+      Buffer.from('\ufeffName\nZoë', 'utf16le').toString(),
+      'rosterImport.errors.notUtf8',
+    ],
+    [
+      'UTF-16 bytes and no byte-order mark',
+      Buffer.from('Name\nAna', 'utf16le').toString(),
+      'rosterImport.errors.notUtf8',
+    ],
     ['an unclosed quote', 'Name,No\n"Ana,7\nLi,8', 'rosterImport.errors.unclosedQuote'],
     ['501 rows', 'Ana Ruiz,7\n'.repeat(501), 'rosterImport.errors.tooManyRows'],
     ['more than 1 MB', 'A'.repeat(1_000_001), 'common.errors.fileTooLarge'],

@@ -39,6 +39,20 @@ describe('planRosterAdditions', () => {
     expect(additions.map(({ playerId }) => playerId)).toEqual([null, 'ana']);
   });
 
+  it('pairs namesakes without shirt numbers by birth date', () => {
+    const storedProfiles = [
+      { ...STORED_ANA, id: 'older', number: null, birthDate: '2012-01-01' },
+      { ...STORED_ANA, id: 'younger', number: null, birthDate: '2013-05-05' },
+    ];
+
+    const [{ playerId }] = planRosterAdditions(
+      [{ ...ANA, number: null, birthDate: '2013-05-05' }],
+      storedProfiles,
+    );
+
+    expect(playerId).toBe('younger');
+  });
+
   it('treats a namesake with another birth date as a new player', () => {
     const additions = planRosterAdditions(
       [{ ...ANA, number: 8, birthDate: '2012-01-01' }],

@@ -4,7 +4,7 @@ import { emailSchema } from '../../../schemas/primitives';
 import { phoneSchema, type ContactValues, type PlayerValues } from '../../../schemas/teamForms';
 import { contactFieldsSchema, playerFieldsSchema } from '../../../schemas/teams';
 import { isAmbiguousDate, readBirthDate, type DateOrder } from './birthDates';
-import { extractShirtNumber, isBlankCell, parseShirtNumber, splitFullName } from './cellValues';
+import { splitNameCell, isBlankCell, parseShirtNumber, splitFullName } from './cellValues';
 import type { ContactRelation } from './headerNames';
 import type { RosterRow } from './readRosterTable';
 import type { ColumnMapping, ContactSlot, RosterField, RosterProblem } from './rosterFields';
@@ -38,7 +38,7 @@ export class RosterRowReader {
   ) {}
 
   readPlayer(): RosterPlayer {
-    const { name, numberText } = extractShirtNumber(this.getText('fullName'));
+    const { name, numberText, position } = splitNameCell(this.getText('fullName'));
     const names = splitFullName(name);
     const { shape } = playerFieldsSchema;
     return {
@@ -46,7 +46,7 @@ export class RosterRowReader {
       firstName: this.limitLength(this.getText('firstName') || names.firstName, shape.firstName),
       lastName: this.limitLength(this.getText('lastName') || names.lastName, shape.lastName),
       number: this.readNumber(this.getValue('number') || numberText),
-      position: this.limitLength(this.getValue('position'), shape.position),
+      position: this.limitLength(this.getValue('position') || position, shape.position),
       birthDate: this.readDate(this.getValue('birthDate')),
       contacts: [...this.context.relationBySlot].flatMap(([slot, relation]) =>
         this.readContacts(slot, relation),

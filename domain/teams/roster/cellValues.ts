@@ -23,12 +23,40 @@ export function isNameText(text: string): boolean {
   return !/[\d@:]/.test(text) && !isBlankCell(text) && !isPositionText(text);
 }
 
-/** Separates the shirt number in "7 Ana Ruiz", "#7 Ana Ruiz", "Ana Ruiz #7" and "Ana Ruiz (7)". */
-export function extractShirtNumber(text: string): { name: string; numberText: string } {
-  const leading = /^(#?\d{1,2})[.):]?(?: [-–])? (\D+)$/.exec(text);
-  if (leading) return { numberText: leading[1] ?? '', name: leading[2] ?? '' };
-  const trailing = /^(\D+?)(?: [-–])? \(?(#?\d{1,2})\)?$/.exec(text);
-  return { name: trailing?.[1] ?? text, numberText: trailing?.[2] ?? '' };
+type NameCell = { readonly name: string; readonly numberText: string; readonly position: string };
+
+/** Without brackets, only an upper-case code is a position, because Wing and Back are surnames. */
+function extractPosition(text: string): { readonly remainder: string; readonly position: string } {
+  const [, remainder = '', bracketedText, code] =
+    /^(.+) (?:\(([^()]+)\)|([A-Z]{2,3}))$/.exec(text) ?? [];
+  const position = bracketedText ?? (/[a-z]/.test(remainder) ? code : undefined);
+  return position && isPositionText(position)
+    ? { remainder, position }
+    : { remainder: text, position: '' };
+}
+
+/**
+ * Separates the shirt number and position in "7 Ana Ruiz", "7.Ana Ruiz (GK)" and "Ana Ruiz #7 FW".
+ * In "1. Ana Ruiz (7)", the leading number is a list index.
+ */
+export function splitNameCell(text: string): NameCell {
+  const { remainder, position } = extractPosition(text);
+  const [, leadingNumber = '', unnumberedText = remainder] =
+    /^(#?\d{1,2})(?:[.):] ?| )(?:[-–] )?(\D.*)$/.exec(remainder) ?? [];
+  const [, name = unnumberedText, numberText = leadingNumber] =
+    /^(\D+?)(?: [-–])? \(?(#?\d{1,2})\)?$/.exec(unnumberedText) ?? [];
+  // A name with other digits, such as "12 May 2012", is returned whole.
+  return /\d/.test(name)
+    ? { name: text, numberText: '', position: '' }
+    : { name, numberText, position };
+}
+
+/** True for 1, 2, 3…, which may count the rows. The count may restart below a group heading. */
+export function isCountingSequence(numbers: readonly (number | null)[]): boolean {
+  return (
+    numbers.length > 0 &&
+    numbers.every((number, index) => number === 1 || number === (numbers[index - 1] ?? 0) + 1)
+  );
 }
 
 /** Reads "Last, First" and "First Last". Words after the first belong to the last name. */

@@ -1,7 +1,8 @@
 import { phoneSchema } from '../../../schemas/teamForms';
 import { readBirthDate } from './birthDates';
 import {
-  extractShirtNumber,
+  isCountingSequence,
+  splitNameCell,
   isBlankCell,
   isNameText,
   isPositionText,
@@ -19,7 +20,7 @@ function classifyCell(text: string, today: string): ContentKind | null {
   if (parseShirtNumber(text) !== null) return 'number';
   if (text.includes('@')) return 'Email';
   if (isPositionText(text)) return 'position';
-  const { name } = extractShirtNumber(text);
+  const { name } = splitNameCell(text);
   if (isNameText(name)) return /[ ,]/.test(name) ? 'fullName' : 'word';
   const { dayFirst, monthFirst } = readBirthDate(text, today);
   // Digits alone are more often an id or a postcode than a date.
@@ -65,6 +66,19 @@ function assignContactColumns(
   });
 }
 
+/** Of several numeric columns, one that counts 1, 2, 3… is a row index and not the shirt number. */
+function findNumberColumn(
+  kinds: readonly (ContentKind | null)[],
+  rows: RosterTable['rows'],
+): number {
+  const index = kinds.findIndex(
+    (kind, columnIndex) =>
+      kind === 'number' &&
+      !isCountingSequence(rows.map(({ cells }) => parseShirtNumber(cells[columnIndex] ?? ''))),
+  );
+  return index >= 0 ? index : kinds.indexOf('number');
+}
+
 /** Maps columns by their header names and, where the header names no player, by their content. */
 export function guessColumns(
   { header, rows, columnCount }: RosterTable,
@@ -80,9 +94,11 @@ export function guessColumns(
     ),
   );
   if (mapping.some(isNameField)) {
-    // A header such as "Parent" or "Contact" does not say what its column holds.
+    // A header such as "Parent", "Contact" or "Number" does not say what its column holds.
     return mapping.map((field, index) => {
       const kind = kinds[index];
+      if (field === 'number' && kind === 'Phone' && !mapping.includes('contactPhone1'))
+        return 'contactPhone1';
       const isAddress = kind === 'Email' || kind === 'Phone';
       return field && isAddress
         ? (field.replace('contactName', `contact${kind}`) as RosterField)
@@ -93,7 +109,10 @@ export function guessColumns(
   assignNameColumns(mapping, kinds);
   const unmappedKinds = kinds.map((kind, index) => (mapping[index] === null ? kind : null));
   for (const field of ['number', 'position', 'birthDate'] as const) {
-    const index = unmappedKinds.indexOf(field);
+    const index =
+      field === 'number'
+        ? findNumberColumn(unmappedKinds, sampleRows)
+        : unmappedKinds.indexOf(field);
     if (index >= 0 && !mapping.includes(field)) mapping[index] = field;
   }
   assignContactColumns(mapping, unmappedKinds);

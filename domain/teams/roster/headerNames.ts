@@ -20,7 +20,10 @@ const PLAYER_PATTERNS: readonly (readonly [PlayerField, RegExp])[] = [
   ['number', /^(?:number|num|no|nr|n|#|nummer|numero|numer|dorsal)$/],
   ['position', /^(?:(?:primary |main |preferred )?positions?|pos|poste|posicion|pozycja)$/],
   ['position', /^role$/],
-  ['birthDate', /^(?:d ?o ?b|born|date ?of ?birth|birth ?(?:date|day)|geburtsdatum)(?: [dmy ]+)?$/],
+  [
+    'birthDate',
+    /^(?:d ?o ?b|born|date ?of ?birth|birth ?(?:date|day)|geburtsdatum|date de naissance|fecha de nacimiento|data urodzenia)(?: [dmy ]+)?$/,
+  ],
 ];
 const PLAYER_PREFIX_PATTERN =
   /^(?:player|athlete|child|participant|student|member)(?: ?s\b)? ?(?=.)/;

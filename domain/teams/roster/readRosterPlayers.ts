@@ -10,13 +10,14 @@ import {
   type DateOrder,
   type DateReadings,
 } from './birthDates';
-import { isPositionText } from './cellValues';
+import { isCountingSequence, isPositionText } from './cellValues';
 import { getContactRelation } from './headerNames';
 import { countFilledCells, type RosterRow, type RosterTable } from './readRosterTable';
 import { CONTACT_SLOTS, isNameField, type ColumnMapping, type RosterProblem } from './rosterFields';
 import { RosterRowReader, type RosterPlayer, type RowContext } from './RosterRowReader';
 
 const SUMMARY_PATTERN = /^(?:totals?|count|average)\b/i;
+const LIST_ITEM_PATTERN = /^\d{1,2}[.)]\D+$/;
 const CAPTION_PATTERN =
   /\d{4}|[:=]|\b(?:roster|squad|team|players|coaches|staff|season|fc|u ?\d+)\b/i;
 
@@ -33,6 +34,8 @@ export type RosterReading = {
   readonly problems: readonly RosterProblem[];
   /** The first date with two readings, when the other dates do not prove their order. */
   readonly ambiguousDate: (DateReadings & { readonly text: string }) | null;
+  /** True when the shirt numbers may be the indexes of a numbered list. */
+  readonly isNumberedList: boolean;
 };
 
 /** True for a repeated header, a title, a group heading such as "Defenders", and a total. */
@@ -105,9 +108,15 @@ export function readRosterPlayers(
       contacts: uniqWith([...(earlierPlayer?.contacts ?? []), ...player.contacts], isEqual),
     });
   }
+  const players = [...playersByKey.values()];
+  const nameIndex = mapping.indexOf('fullName');
+  const hasListMarkers =
+    !mapping.includes('number') &&
+    table.rows.some(({ cells }) => LIST_ITEM_PATTERN.test(cells[nameIndex] ?? ''));
   return {
-    players: [...playersByKey.values()],
+    players,
     problems,
+    isNumberedList: hasListMarkers || isCountingSequence(players.map(({ number }) => number)),
     ambiguousDate: provenOrder ? null : (dates.find(isAmbiguousDate) ?? null),
   };
 }

@@ -123,7 +123,10 @@ function findHeader(rows: readonly RosterRow[]): RosterRow | null {
 /** Gives each name its own row when the whole text is one line such as "Ana Ruiz, Li Wei". */
 function splitInlineList(rows: readonly RosterRow[]): readonly RosterRow[] {
   const names = rows.length === 1 ? (rows[0]?.cells ?? []) : [];
-  const isList = names.length > 1 && names.every((text) => isNameText(text) && text.includes(' '));
+  // Two or three single words may be one player's names and position.
+  const isList =
+    names.length > 1 &&
+    names.every((text) => isNameText(text) && (names.length > 3 || text.includes(' ')));
   return isList ? names.map((name, index) => ({ rowNumber: index + 1, cells: [name] })) : rows;
 }
 
@@ -136,8 +139,9 @@ function assertPlainText(text: string): void {
         maxMegabytes: MAX_ROSTER_MEGABYTES,
       },
     );
+  // Read as UTF-8, a workbook or UTF-16 text has U+0000, and Windows-1252 accents become U+FFFD.
   if (text.includes('\0') || text.includes('\ufffd'))
-    throw new AppError('text contains U+0000 or U+FFFD', 'rosterImport.errors.notText');
+    throw new AppError('text contains U+0000 or U+FFFD', 'rosterImport.errors.notUtf8');
 }
 
 /** Splits pasted or saved spreadsheet text into rows. Throws an AppError that names the cause. */

@@ -16,6 +16,7 @@ import {
   pressText,
 } from '../../../dev/testing/userActions';
 import { AppError } from '../../../domain/errors/AppError';
+import { deleteRecord } from '../../../state/records/writeRecords';
 import { createContact } from '../../../state/teams/contactActions';
 import { updatePlayer } from '../../../state/teams/playerActions';
 import { selectPlayerProfiles } from '../../../state/teams/playerSelectors';
@@ -114,6 +115,21 @@ describe('teams', () => {
     expect(selectRoster(app.store.getState(), id)).toHaveLength(15);
   });
 
+  it('drops a checked player whom a sync deletes from the selection', async () => {
+    const { store } = await openRoute('PlayerSelection', { ...TEAM, purpose: 'archive' });
+    await pressText('Mateo Álvarez');
+
+    await act(async () => deleteRecord(store, 'players', PLAYER.playerId));
+
+    expect(screen.getByText('0 selected')).toBeOnTheScreen();
+  });
+
+  it('copies no players into a deleted team', async () => {
+    await openRoute('PlayerSelection', { ...TEAM, purpose: 'copy', targetTeamId: 'deleted-team' });
+
+    expect(screen.getByRole('button', { name: 'Copy 16 players' })).toBeDisabled();
+  });
+
   it('moves archived players below the roster', async () => {
     await openRoute('TeamDetail', TEAM);
     await pressButton('More options');
@@ -134,6 +150,19 @@ describe('players', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Enter a first or last name.')).toBeOnTheScreen();
+  });
+
+  it('adds one player for a double tap on Save and add another', async () => {
+    const { store } = await openRoute('PlayerForm', TEAM);
+    await enterText('First name', 'Marta');
+    const button = screen.getByRole('button', { name: 'Save and add another' });
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(selectRoster(store.getState(), U16_TEAM_ID)).toHaveLength(17);
   });
 
   it('points out a duplicate shirt number and saves it', async () => {
@@ -447,6 +476,32 @@ describe('roster import', () => {
     await pressButton('Import 1 player');
 
     expect(findProfile(app, 'Ana').birthDate).toBe('2012-03-04');
+  });
+
+  it('says that the numbers of a numbered list are saved as shirt numbers', async () => {
+    await previewText('1. Ana Ruiz\n2. Li Wei');
+
+    expect(screen.getByText(/Its numbers are saved as shirt numbers/)).toBeOnTheScreen();
+  });
+
+  it('imports a numbered list without its numbers on request', async () => {
+    const app = await previewText('1. Ana Ruiz\n2. Li Wei');
+    await pressButton('Just a list');
+
+    await pressButton('Import 2 players');
+
+    expect(findProfile(app, 'Ana').number).toBeNull();
+  });
+
+  it('names the encoding for a Windows-1252 file', async () => {
+    const app = await openRoute('RosterImport', TEAM);
+    app.services.filesToPick.push(
+      createPickedFile('squad.csv', Buffer.from('Name\nZoë', 'latin1').toString()),
+    );
+
+    await pressButton(/^Choose a CSV file/);
+
+    expect(screen.getByText(/isn’t a UTF-8 CSV file/)).toBeOnTheScreen();
   });
 
   it('imports a remapped column', async () => {

@@ -3,7 +3,7 @@ import { pickBy } from 'es-toolkit/object';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { useRunAction } from '../../../hooks/useRunAction';
+import { useAsyncAction } from '../../../hooks/useRunAction';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 
@@ -26,18 +26,20 @@ export function useRecordForm<Values extends FieldValues>(
   defaultValues: DefaultValues<Values>,
 ): RecordForm<Values> {
   const navigation = useNavigation();
-  const runAction = useRunAction();
+  const { runAction } = useAsyncAction();
   const form = useValidatedForm(schema, defaultValues);
   const { isDirty, dirtyFields } = form.formState;
   const { allowExit } = useUnsavedChangesGuard(isDirty);
   const createSubmitHandler = (save: SaveValues<Values>) => () =>
-    void form.handleSubmit((values) => {
-      // A second tap can arrive while the screen closes, and would save a duplicate.
-      if (!navigation.isFocused()) return false;
-      const changes = pickBy(values, (_value, fieldName) =>
-        Boolean(dirtyFields[fieldName as keyof typeof dirtyFields]),
-      );
-      return runAction(() => save(values, changes));
-    })();
+    void runAction(
+      form.handleSubmit((values) => {
+        // A second tap can arrive while the screen closes, and would save a duplicate.
+        if (!navigation.isFocused()) return false;
+        const changes = pickBy(values, (_value, fieldName) =>
+          Boolean(dirtyFields[fieldName as keyof typeof dirtyFields]),
+        );
+        return save(values, changes);
+      }),
+    );
   return { form, createSubmitHandler, allowExit };
 }

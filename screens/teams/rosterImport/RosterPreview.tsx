@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
-import { Card, CardSegment } from '../../../components/ui/Card';
-import { ChipGroup } from '../../../components/ui/Chip';
+import { CardSegment } from '../../../components/ui/Card';
 import { Notice } from '../../../components/ui/Notice';
 import { BackHeader } from '../../../components/ui/ScreenHeader';
 import { ScreenLayout } from '../../../components/ui/ScreenLayout';
@@ -21,6 +20,7 @@ import type { Team } from '../../../schemas/collections';
 import { SORTED_LIST_PROPS } from '../components/ListFrame';
 import { ColumnMapper } from './ColumnMapper';
 import { PreviewRowView } from './PreviewRowView';
+import { QuestionCard } from './QuestionCard';
 import { useRosterPreview } from './useRosterPreview';
 
 type RosterPreviewProps = {
@@ -46,23 +46,30 @@ export function RosterPreview({
     <View style={styles.header}>
       <ColumnMapper table={roster.table} mapping={mapping} onChange={preview.setMapping} />
       {ambiguousDate && (
-        <Card>
-          <View>
-            <AppText variant="row">
-              {t('rosterImport.dateQuestion', { text: ambiguousDate.text })}
-            </AppText>
-            <AppText variant="secondary">{t('rosterImport.dateHint')}</AppText>
-          </View>
-          <ChipGroup
-            isWrapped
-            options={DATE_ORDERS.map((order) => ({
-              value: order,
-              label: formatDate(ambiguousDate[order] as string, 'dayMonthYear'),
-            }))}
-            value={dateOrder}
-            onChange={(order) => order && preview.setDateOrder(order)}
-          />
-        </Card>
+        <QuestionCard
+          question={t('rosterImport.dateQuestion', { text: ambiguousDate.text })}
+          hint={t('rosterImport.dateHint')}
+          options={DATE_ORDERS.map((order) => ({
+            value: order,
+            label: formatDate(ambiguousDate[order] as string, 'dayMonthYear'),
+          }))}
+          value={dateOrder}
+          onChange={(order) => order && preview.setDateOrder(order)}
+        />
+      )}
+      {preview.isNumberedList && (
+        <QuestionCard
+          question={t('rosterImport.numbering.question')}
+          hint={t(
+            `rosterImport.numbering.${preview.keepsListNumbers ? 'keptHint' : 'droppedHint'}`,
+          )}
+          options={[
+            { value: true, label: t('rosterImport.numbering.keep') },
+            { value: false, label: t('rosterImport.numbering.drop') },
+          ]}
+          value={preview.keepsListNumbers}
+          onChange={preview.setKeepsListNumbers}
+        />
       )}
       {mapping.some(isNameField) ? (
         <Section title={t('rosterImport.players')}>

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
+import { Notice } from '../../../components/ui/Notice';
 import { BackHeader } from '../../../components/ui/ScreenHeader';
 import { ScreenLayout } from '../../../components/ui/ScreenLayout';
 import { Section } from '../../../components/ui/Section';
@@ -18,6 +19,8 @@ type RosterSourceProps = {
   readonly team: Team;
   readonly pastedText: string;
   readonly isReading: boolean;
+  /** Why the last file or text was refused. */
+  readonly errorMessage: string | null;
   readonly onChangeText: (text: string) => void;
   readonly onPickFile: () => void;
   readonly onSubmitText: () => void;
@@ -27,6 +30,7 @@ export function RosterSource({
   team,
   pastedText,
   isReading,
+  errorMessage,
   onChangeText,
   onPickFile,
   onSubmitText,
@@ -37,11 +41,16 @@ export function RosterSource({
     <ScreenLayout
       header={<BackHeader title={t('teams.importRoster')} subtitle={team.name} />}
       footer={
-        <Button
-          label={t('rosterImport.source.preview')}
-          disabled={pastedText.trim() === ''}
-          onPress={onSubmitText}
-        />
+        <>
+          {errorMessage !== null && (
+            <Notice tone="danger" icon="alert-circle-outline" message={errorMessage} />
+          )}
+          <Button
+            label={t('rosterImport.source.preview')}
+            disabled={pastedText.trim() === ''}
+            onPress={onSubmitText}
+          />
+        </>
       }
     >
       <Section title={t('rosterImport.source.title')}>

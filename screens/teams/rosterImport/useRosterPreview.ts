@@ -35,6 +35,9 @@ type RosterPreviewModel = {
   readonly ambiguousDate: RosterReading['ambiguousDate'];
   readonly dateOrder: DateOrder | null;
   readonly setDateOrder: (dateOrder: DateOrder) => void;
+  readonly isNumberedList: boolean;
+  readonly keepsListNumbers: boolean;
+  readonly setKeepsListNumbers: (keepsListNumbers: boolean) => void;
   readonly rows: readonly PreviewRow[];
   readonly excludedRowNumbers: readonly number[];
   readonly toggleRow: (rowNumber: number) => void;
@@ -49,14 +52,18 @@ export function useRosterPreview(teamId: string, roster: ParsedRoster): RosterPr
   const storedProfiles = useAppState((state) => selectPlayerProfiles(state, teamId));
   const [mapping, setMapping] = useState(roster.mapping);
   const [dateOrder, setDateOrder] = useState<DateOrder | null>(null);
+  const [keepsListNumbers, setKeepsListNumbers] = useState(true);
   const [excludedRowNumbers, setExcludedRowNumbers] = useState<number[]>([]);
 
-  const { ambiguousDate, rows } = useMemo(() => {
+  const { ambiguousDate, isNumberedList, rows } = useMemo(() => {
     const isGuess = mapping === roster.mapping && dateOrder === null;
     const reading = isGuess
       ? roster
       : readRosterPlayers(roster.table, { mapping, dateOrder, today });
-    const profiles = reading.players.map((player) => convertToProfile(t, player));
+    const dropsNumbers = reading.isNumberedList && !keepsListNumbers;
+    const profiles = reading.players.map((player) =>
+      convertToProfile(t, dropsNumbers ? { ...player, number: null } : player),
+    );
     const additions = new Map(
       planRosterAdditions(profiles, storedProfiles).map((addition) => [
         addition.profile.rowNumber,
@@ -66,6 +73,7 @@ export function useRosterPreview(teamId: string, roster: ParsedRoster): RosterPr
     const problemsByRow = groupBy(reading.problems, (problem) => problem.rowNumber);
     return {
       ambiguousDate: reading.ambiguousDate,
+      isNumberedList: reading.isNumberedList,
       rows: roster.table.rows
         .filter(({ rowNumber }) => additions.has(rowNumber) || rowNumber in problemsByRow)
         .map(({ rowNumber }) => ({
@@ -74,7 +82,7 @@ export function useRosterPreview(teamId: string, roster: ParsedRoster): RosterPr
           problems: problemsByRow[rowNumber] ?? [],
         })),
     };
-  }, [roster, mapping, dateOrder, today, storedProfiles, t]);
+  }, [roster, mapping, dateOrder, keepsListNumbers, today, storedProfiles, t]);
 
   const includedAdditions = rows.flatMap(({ rowNumber, addition }) =>
     addition && !excludedRowNumbers.includes(rowNumber) ? [addition] : [],
@@ -85,6 +93,9 @@ export function useRosterPreview(teamId: string, roster: ParsedRoster): RosterPr
     ambiguousDate,
     dateOrder,
     setDateOrder,
+    isNumberedList,
+    keepsListNumbers,
+    setKeepsListNumbers,
     rows,
     excludedRowNumbers,
     toggleRow: (rowNumber) => setExcludedRowNumbers(xor(excludedRowNumbers, [rowNumber])),
