@@ -10,6 +10,7 @@ import { getEditTime } from '../../domain/records/versions';
 import { isStarterDrill } from '../../domain/starterDrills/starterDrillCatalog';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { Tactic } from '../../schemas/collections';
 import type { TacticType } from '../../schemas/library';
 import { BoardThumbnail } from '../board/BoardThumbnail';
@@ -25,6 +26,9 @@ const TYPE_ICONS: Readonly<Record<TacticType, IconName>> = {
   strategy: 'flash-outline',
   matchTactic: 'football-outline',
 };
+
+const THUMBNAIL_SIZE = { width: 92, height: 68 };
+const COMPACT_THUMBNAIL_SIZE = { width: 60, height: 44 };
 
 type TacticRowProps = {
   readonly tactic: Tactic;
@@ -53,6 +57,7 @@ function useDefaultDetail(tactic: Tactic): string {
 export function TacticRow({ tactic, detail, onPress, action }: TacticRowProps): ReactElement {
   const { t } = useTranslation();
   const defaultDetail = useDefaultDetail(tactic);
+  const thumbnailSize = useIsShortWindow() ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
   const name = formatTacticName(tactic, t);
   const subtitle = `${t(`common.tacticTypes.${tactic.type}`)} · ${detail ?? defaultDetail}`;
   const Container = onPress ? Touchable : View;
@@ -65,7 +70,7 @@ export function TacticRow({ tactic, detail, onPress, action }: TacticRowProps): 
         onPress={onPress}
         style={[styles.content, !!action && styles.contentBeforeAction]}
       >
-        <BoardThumbnail tactic={tactic} width={92} height={68} />
+        <BoardThumbnail tactic={tactic} {...thumbnailSize} />
         <View style={styles.text}>
           <AppText variant="row" numberOfLines={tactic.conflictOf === null ? 2 : undefined}>
             {name}

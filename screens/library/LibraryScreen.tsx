@@ -4,9 +4,10 @@ import { TacticFilterBar } from '../../components/library/TacticFilterBar';
 import { useTacticFilter } from '../../components/library/useTacticFilter';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useRunAction } from '../../hooks/useRunAction';
 import { assertWithinPlan } from '../../state/subscription/assertWithinPlan';
-import { LibraryHeader } from './components/LibraryHeader';
+import { LibraryActions, LibraryHeader } from './components/LibraryHeader';
 import { LibrarySearchResults } from './components/LibrarySearchResults';
 import { LibrarySheetOutlet } from './components/LibrarySheetOutlet';
 import { LibraryTree } from './components/LibraryTree';
@@ -16,14 +17,18 @@ import {
   type LibraryCommands,
   type LibrarySheet,
 } from './hooks/useLibraryCommands';
+import { usePreparedSearch } from './hooks/usePreparedSearch';
 
 export function LibraryScreen(): ReactElement {
   const store = useAppStore();
   const runAction = useRunAction();
+  const isShortWindow = useIsShortWindow();
   const filterState = useTacticFilter();
   const { expandedIds, scrollTarget, toggleExpanded, revealRecord } = useExpandedIds();
   const [sheet, setSheet] = useState<LibrarySheet | null>(null);
   const [renamedFolderId, setRenamedFolderId] = useState<string | null>(null);
+  usePreparedSearch();
+
   const commands = useMemo<LibraryCommands>(
     () => ({
       openSheet: setSheet,
@@ -42,8 +47,8 @@ export function LibraryScreen(): ReactElement {
 
   return (
     <LibraryCommandsContext value={commands}>
-      <ScreenLayout header={<LibraryHeader />} isScrollable={false}>
-        <TacticFilterBar state={filterState} />
+      <ScreenLayout header={!isShortWindow && <LibraryHeader />} isScrollable={false}>
+        <TacticFilterBar state={filterState} actions={isShortWindow && <LibraryActions />} />
         {filterState.isActive ? (
           <LibrarySearchResults filterState={filterState} />
         ) : (

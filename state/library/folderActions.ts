@@ -44,12 +44,17 @@ function storeDerivedParents(transaction: RecordTransaction, tree: FolderTree): 
   }
 }
 
-export function createFolder(store: AppStore, name: string, parentId: string | null): Folder {
+export function createFolder(
+  store: AppStore,
+  name: string,
+  parentId: string | null,
+  id?: string,
+): Folder {
   const tree = selectOwnTree(store.getState());
   if (parentId !== null && !canAddSubfolder(getNode(tree, parentId)))
     throw createNestingError(parentId);
   const sortIndex = getNextSortIndex(tree, parentId);
-  return createRecord(store, 'folders', { name, parentId, sortIndex });
+  return createRecord(store, 'folders', { name, parentId, sortIndex }, id);
 }
 
 export function renameFolder(store: AppStore, folderId: string, name: string): void {

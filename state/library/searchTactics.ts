@@ -1,7 +1,8 @@
-import { groupBy } from 'es-toolkit/array';
+import { chunk, groupBy } from 'es-toolkit/array';
 import type { TFunction } from 'i18next';
 import { weakMapMemoize } from 'reselect';
 
+import { parseBoard } from '../../domain/board/boardCodec';
 import { formatTacticName } from '../../domain/library/tacticNames';
 import {
   createSearchEntry,
@@ -10,8 +11,11 @@ import {
 } from '../../domain/library/tacticSearch';
 import type { Tactic } from '../../schemas/collections';
 import type { TacticType } from '../../schemas/library';
+import type { AppState } from '../AppState';
 import { createSelector } from '../createSelector';
 import { selectColleagueLibraries, selectOwnTactics } from './librarySelectors';
+
+const ENTRIES_PER_STEP = 50;
 
 export type TacticSection = { readonly title: string; readonly tactics: readonly Tactic[] };
 
@@ -65,4 +69,23 @@ export function searchTactics(
       tactics: filterSearchEntries(getSearchEntries(t, tactics), filter),
     }))
     .filter(({ tactics }) => tactics.length > 0);
+}
+
+/**
+ * Fills the caches that the first search and the first list of starter drills read. Each step,
+ * from one `yield` to the next, takes a fraction of a frame.
+ */
+export function* prepareSearch(state: AppState, t: TFunction): Generator<void, void> {
+  const sections = selectTacticSections(state, t);
+  for (const { tactics } of sections) {
+    for (const batch of chunk(tactics, ENTRIES_PER_STEP)) {
+      yield;
+      for (const tactic of batch) getSearchEntry(t, tactic);
+    }
+    getSearchEntries(t, tactics);
+  }
+  for (const drill of state.getStarterDrills().values()) {
+    yield;
+    parseBoard(drill.board);
+  }
 }

@@ -48,6 +48,24 @@ async function chooseOption(rowName: string, option: string) {
 }
 
 describe('creating', () => {
+  it.each([
+    ['New tactic', 'Name', 'tactics'],
+    ['New folder', 'Folder name', 'folders'],
+  ] as const)('creates one record for a double tap in %s', async (title, label, collection) => {
+    const { store } = await renderApp({ seed: seedThreeFolders });
+    const recordCount = store.getState().records[collection].size;
+    await pressButton(title);
+    await enterText(label, 'Pressing');
+    const button = screen.getByRole('button', { name: 'Create' });
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(store.getState().records[collection].size).toBe(recordCount + 1);
+  });
+
   it('acceptance check 1: a tactic created in a new folder appears in it and is found by search', async () => {
     const app = await renderApp();
     await pressButton('New folder');

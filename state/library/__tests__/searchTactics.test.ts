@@ -1,7 +1,7 @@
 import { createTestStore, type TestStore } from '../../../dev/testing/createTestStore';
 import { TACTIC_TYPES, type TacticType } from '../../../schemas/library';
 import { updateRecord } from '../../records/writeRecords';
-import { searchTactics, selectTacticSections } from '../searchTactics';
+import { prepareSearch, searchTactics, selectTacticSections } from '../searchTactics';
 import { createTactic, deleteTactic } from '../tacticActions';
 
 let store: TestStore;
@@ -71,6 +71,17 @@ it('reflects an edit made after an earlier search', () => {
   searchOwnNames('rondo');
   updateRecord(store, 'tactics', id, { name: 'Corner' });
   expect(searchOwnNames('corner')).toEqual(['Corner']);
+});
+
+it('leaves no name to format for the first search after prepareSearch', () => {
+  createTactic(store, { name: 'Rondo', conflictOf: 'original' });
+  const t = jest.fn(store.i18n.t);
+  Array.from(prepareSearch(store.getState(), t));
+  t.mockClear();
+
+  searchTactics(selectTacticSections(store.getState(), t), { query: 'r', types: TACTIC_TYPES }, t);
+
+  expect(t).not.toHaveBeenCalled();
 });
 
 it('omits the trash', () => {
