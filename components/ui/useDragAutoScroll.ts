@@ -20,7 +20,7 @@ type DragAutoScroll = {
   readonly stopAutoScroll: () => void;
 };
 
-/** Scrolls the enclosing screen while pointerDrag holds a row past its top or bottom edge. */
+/** Scrolls the enclosing screen while pointerDrag holds a row at its top or bottom edge. */
 export function useDragAutoScroll(
   pointerDrag: SharedValue<RowDrag | null>,
   heights: readonly number[],

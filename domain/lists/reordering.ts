@@ -37,10 +37,11 @@ type Extent = { readonly top: number; readonly bottom: number };
 export type DragLayout = { readonly row: Extent; readonly list: Extent; readonly viewport: Extent };
 
 const SCROLL_POINTS_PER_MS = 0.45;
+const SCROLL_EDGE_MARGIN = 24;
 
 /**
  * Returns scrolledDistance after elapsedMs more of a drag by `translation` points. It changes while
- * the row is dragged past an edge of the viewport, until that end of the list is visible.
+ * the row is dragged to an edge of the viewport, until that end of the list is visible.
  */
 export function advanceAutoScroll(
   { row, list, viewport }: DragLayout,
@@ -50,9 +51,9 @@ export function advanceAutoScroll(
 ): number {
   'worklet';
   const step = elapsedMs * SCROLL_POINTS_PER_MS;
-  if (translation < 0 && row.top + translation < viewport.top)
+  if (translation < 0 && row.top + translation < viewport.top + SCROLL_EDGE_MARGIN)
     return Math.min(scrolledDistance, Math.max(scrolledDistance - step, list.top - viewport.top));
-  if (translation > 0 && row.bottom + translation > viewport.bottom)
+  if (translation > 0 && row.bottom + translation > viewport.bottom - SCROLL_EDGE_MARGIN)
     return Math.max(
       scrolledDistance,
       Math.min(scrolledDistance + step, list.bottom - viewport.bottom),

@@ -34,6 +34,7 @@ export const library = {
     present: 'Present',
     editCopy: 'Edit my own copy',
     copyName: '{{name}} (copy)',
+    numberedCopyName: '{{name}} (copy {{copyNumber}})',
     copyToLibrary: 'Copy to my library',
     copied: 'Copied to your library',
     keepCopy: 'Keep this copy',

@@ -11,6 +11,7 @@ export const teams = {
   },
   format: {
     playersPerSide: 'Players per side',
+    preset: '{{playersPerSide}}v{{playersPerSide}}',
     periodCount: 'Periods',
     periodMinutes: 'Minutes per period',
     summary: '{{playersPerSide}}v{{playersPerSide}} · {{periodCount}} × {{periodMinutes}} min',

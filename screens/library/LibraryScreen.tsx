@@ -60,7 +60,11 @@ export function LibraryScreen(): ReactElement {
         )}
       </ScreenLayout>
       {sheet && (
-        <LibrarySheetOutlet sheet={sheet} newTacticType={filterState.selectedType ?? 'exercise'} />
+        <LibrarySheetOutlet
+          sheet={sheet}
+          createdRecordId={scrollTarget?.recordId}
+          newTacticType={filterState.selectedType ?? 'exercise'}
+        />
       )}
     </LibraryCommandsContext>
   );

@@ -16,13 +16,14 @@ import { createPitchLayout } from '../../domain/board/pitchLayout';
 import { formatTacticName } from '../../domain/library/tacticNames';
 import { isStarterDrill } from '../../domain/starterDrills/starterDrillCatalog';
 import { useAppState } from '../../hooks/useAppStore';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useTactic } from '../../hooks/useTactic';
 import type { Tactic } from '../../schemas/collections';
 import { selectColleagueName } from '../../state/library/librarySelectors';
 import { DrillGuideCards, GuideCard } from './components/DrillGuideCards';
 
 /** Leaves room for the title and the footer, so that the whole pitch shows without scrolling. */
-const MAX_PLAYER_HEIGHT_RATIO = 0.62;
+const MAX_PLAYER_HEIGHT_RATIO = 0.58;
 
 function FittedBoardPlayer({ tactic }: { readonly tactic: Tactic }): ReactElement {
   const window = useWindowDimensions();
@@ -42,12 +43,14 @@ export function TacticPreviewScreen({ route }: ScreenProps<'TacticPreview'>): Re
   const { tacticId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
   const tactic = useTactic(tacticId);
   const ownerName = useAppState((state) => selectColleagueName(state, tactic?.ownerId ?? ''));
   if (!tactic) return <MissingRecordScreen />;
 
   const guide = isStarterDrill(tactic) ? tactic.guide : null;
   const label = guide?.theme ?? ownerName ?? t(`common.tacticTypes.${tactic.type}`);
+  const title = formatTacticName(tactic, t);
   const headerActions = (
     <>
       <IconButton
@@ -64,7 +67,9 @@ export function TacticPreviewScreen({ route }: ScreenProps<'TacticPreview'>): Re
   );
   return (
     <ScreenLayout
-      header={<BackHeader actions={headerActions} />}
+      header={
+        <BackHeader {...(isShortWindow && { title, subtitle: label })} actions={headerActions} />
+      }
       footer={
         <Button
           icon="create-outline"
@@ -73,7 +78,7 @@ export function TacticPreviewScreen({ route }: ScreenProps<'TacticPreview'>): Re
         />
       }
     >
-      <PageTitle label={label} title={formatTacticName(tactic, t)} />
+      {!isShortWindow && <PageTitle label={label} title={title} />}
       <FittedBoardPlayer tactic={tactic} />
       {guide && <DrillGuideCards guide={guide} />}
       {!guide && tactic.notes !== '' && (

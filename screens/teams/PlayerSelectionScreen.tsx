@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { intersection, xor } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
@@ -59,16 +59,19 @@ export function PlayerSelectionScreen({ route }: ScreenProps<'PlayerSelection'>)
     );
 
   const isAllSelected = selectedIds.length >= roster.length;
-  const copySelection = (): Promise<boolean> =>
+  const copySelection = (targetId: string): Promise<boolean> =>
     runAction(() => {
-      const counts = copyPlayers(store, teamId, selectedIds, targetTeamId as string);
-      showToast({ message: describeAdditions(t, counts) });
+      showToast({
+        message: describeAdditions(t, copyPlayers(store, teamId, selectedIds, targetId)),
+      });
+      navigation.dispatch(StackActions.replace('TeamDetail', { teamId: targetId }));
     });
   const applySelection = async (): Promise<void> => {
-    const isApplied = await (purpose === 'copy' ? copySelection() : archivePlayers(selectedIds));
+    if (purpose === 'copy') await copySelection(targetTeamId as string);
     // After a double tap, a second goBack would close the team as well.
-    if (isApplied && navigation.isFocused()) navigation.goBack();
+    else if ((await archivePlayers(selectedIds)) && navigation.isFocused()) navigation.goBack();
   };
+
   return (
     <ScreenLayout
       isScrollable={false}

@@ -44,9 +44,13 @@ function TeamForm({ team, copySourceTeamId }: TeamFormProps): ReactElement {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const [isPickingColor, setIsPickingColor] = useState(false);
+  const sourceTeam = useAppState((state) => selectManagedTeam(state, copySourceTeamId));
+  const newTeam = sourceTeam
+    ? { ...teamFormSchema.parse(sourceTeam), name: '', ageGroup: '' }
+    : NEW_TEAM;
   const { form, createSubmitHandler, allowExit } = useRecordForm(
     teamFormSchema,
-    team ? teamFormSchema.parse(team) : NEW_TEAM,
+    team ? teamFormSchema.parse(team) : newTeam,
   );
   const { control } = form;
   const [kitColor, playersPerSide, periodCount, periodMinutes] = useWatch({

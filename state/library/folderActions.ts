@@ -44,17 +44,12 @@ function storeDerivedParents(transaction: RecordTransaction, tree: FolderTree): 
   }
 }
 
-export function createFolder(
-  store: AppStore,
-  name: string,
-  parentId: string | null,
-  id?: string,
-): Folder {
+export function createFolder(store: AppStore, name: string, parentId: string | null): Folder {
   const tree = selectOwnTree(store.getState());
   if (parentId !== null && !canAddSubfolder(getNode(tree, parentId)))
     throw createNestingError(parentId);
   const sortIndex = getNextSortIndex(tree, parentId);
-  return createRecord(store, 'folders', { name, parentId, sortIndex }, id);
+  return createRecord(store, 'folders', { name, parentId, sortIndex });
 }
 
 export function renameFolder(store: AppStore, folderId: string, name: string): void {

@@ -1,10 +1,12 @@
+import type { TFunction } from 'i18next';
+
 import { PITCH_COLORS } from '../../constants/theme';
 import { createEmptyBoard, serializeBoard } from '../../domain/board/boardCodec';
 import type { FieldsOf, Tactic } from '../../schemas/collections';
 import { MAX_TACTIC_NAME_LENGTH } from '../../schemas/library';
 import type { AppStore } from '../AppState';
 import { createRecord, deleteRecord, updateRecord, writeRecords } from '../records/writeRecords';
-import { selectUserId } from './librarySelectors';
+import { selectOwnTactics, selectUserId } from './librarySelectors';
 
 type TacticFields = FieldsOf<'tactics'>;
 
@@ -44,13 +46,25 @@ export function copyTactic(
   });
 }
 
-/** Copies `source` under a name that tells the two apart. */
-export function duplicateTactic(store: AppStore, source: Tactic): Tactic {
-  const formatName = (name: string): string => store.i18n.t('library.tactic.copyName', { name });
-  const maxLength = MAX_TACTIC_NAME_LENGTH - formatName('').length;
+function formatCopyName(t: TFunction, sourceName: string, copyNumber: number): string {
+  const key = copyNumber === 1 ? 'library.tactic.copyName' : 'library.tactic.numberedCopyName';
+  const maxLength = MAX_TACTIC_NAME_LENGTH - t(key, { name: '', copyNumber }).length;
   // Truncation may split a surrogate pair, whose first half is not valid text.
-  const shortName = source.name.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
-  return copyTactic(store, source, { name: formatName(shortName) });
+  const name = sourceName.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
+  return t(key, { name, copyNumber });
+}
+
+/** Copies `source` under a name that none of the user's tactics has. */
+export function duplicateTactic(store: AppStore, source: Tactic): Tactic {
+  const usedNames = new Set(selectOwnTactics(store.getState()).map(({ name }) => name));
+  for (let copyNumber = 1; ; copyNumber += 1) {
+    const name = formatCopyName(store.i18n.t, source.name, copyNumber);
+    if (!usedNames.has(name)) return copyTactic(store, source, { name });
+  }
+}
+
+export function renameTactic(store: AppStore, tacticId: string, name: string): void {
+  updateRecord(store, 'tactics', tacticId, { name });
 }
 
 export function moveTactic(store: AppStore, tacticId: string, folderId: string | null): void {

@@ -65,10 +65,7 @@ async function seedLongSession(testStore: TestStore): Promise<void> {
 
 /** Holds the first block at the bottom of the window until the screen has scrolled to the last. */
 async function holdBlockAtBottom(page: Page): Promise<void> {
-  await page
-    .getByLabel(/^Reorder /)
-    .first()
-    .hover();
+  await page.getByLabel('Reorder Dribbling gates').hover();
   await page.mouse.down();
   await page.mouse.move(300, (page.viewportSize()?.height ?? 0) - 140, { steps: 20 });
   await page.waitForTimeout(4000);
@@ -121,6 +118,11 @@ export const libraryScenes: readonly Scene[] = [
   { name: 'library-new-tactic', store, interact: pressButtons('New tactic') },
   { name: 'library-new-folder-error', store, interact: pressButtons('New folder', 'Create') },
   { name: 'library-tactic-menu', store, interact: pressButtons('Options for Rondo 4v2') },
+  {
+    name: 'library-tactic-rename',
+    store,
+    interact: pressButtons('Options for Rondo 4v2', 'Rename'),
+  },
   { name: 'library-folder-menu', store, interact: pressButtons('Options for Pressing') },
   { name: 'library-rename', store, interact: pressButtons('Options for Pressing', 'Rename') },
   { name: 'library-move-folder', store, interact: pressButtons('Options for Pressing', 'Move') },

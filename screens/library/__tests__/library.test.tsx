@@ -48,6 +48,19 @@ async function chooseOption(rowName: string, option: string) {
 }
 
 describe('creating', () => {
+  it('files a new tactic in the folder that was just created', async () => {
+    const { store } = await renderApp();
+    await pressButton('New folder');
+    await enterText('Folder name', 'Pressing');
+    await pressButton('Create');
+
+    await pressButton('New tactic');
+    await pressButton('Create');
+
+    const { folders, tactics } = store.getState().records;
+    expect([...tactics.values()].map(({ folderId }) => folderId)).toEqual([...folders.keys()]);
+  });
+
   it.each([
     ['New tactic', 'Name', 'tactics'],
     ['New folder', 'Folder name', 'folders'],
@@ -229,6 +242,14 @@ describe('tactics', () => {
       },
     });
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('renames', async () => {
+    await renderApp({ seed: seedFiledTactic });
+    await chooseOption('High press', 'Rename');
+    await enterText('Name', 'Low block');
+    await pressButton('Done');
+    expect(listRowNames()).toContain('Low block');
   });
 
   it('duplicates', async () => {

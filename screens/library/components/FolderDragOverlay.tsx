@@ -19,7 +19,7 @@ import {
   type FolderDragOffsets,
 } from '../hooks/useFolderDrag';
 
-const EDGE_MARGIN = 85;
+const EDGE_MARGIN = 60;
 
 export function FolderDragOverlay({
   siblings,

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../../components/ui/BottomSheet';
@@ -20,16 +20,14 @@ export function NewFolderSheet({ parentId }: { readonly parentId: string | null 
   const runAction = useRunAction();
   const { closeSheet, revealRecord } = useLibraryCommands();
   const parent = useAppState((state) => state.records.folders.get(parentId ?? ''));
-  // With one id for the sheet, a double tap on Create writes the same record twice.
-  const [folderId] = useState(() => store.services.generateId());
   const { control, handleSubmit, getValues, formState } = useValidatedForm(formSchema, {
     name: '',
   });
   const requestClose = useGuardedClose(() => getValues('name'));
   const submitForm = handleSubmit(({ name }) =>
     runAction(() => {
-      createFolder(store, name, parentId, folderId);
-      revealRecord(folderId, folderId);
+      const { id } = createFolder(store, name, parentId);
+      revealRecord(id, id);
       closeSheet();
     }),
   );

@@ -38,8 +38,6 @@ export function NewTacticSheet({
   const runAction = useRunAction();
   const { closeSheet, revealRecord } = useLibraryCommands();
   const tree = useAppState(selectOwnTree);
-  // With one id for the sheet, a double tap on Create writes the same record twice.
-  const [tacticId] = useState(() => store.services.generateId());
   const [type, setType] = useState(initialType);
   const [folderId, setFolderId] = useState(initialFolderId);
   const [isPickingFolder, setIsPickingFolder] = useState(false);
@@ -53,9 +51,9 @@ export function NewTacticSheet({
     // The subscription screen, which a plan limit opens, would be hidden behind the sheet.
     closeSheet();
     return runAction(() => {
-      createTactic(store, { name: name || defaultName, type, folderId }, tacticId);
-      revealRecord(tacticId, folderId);
-      navigation.navigate('TacticEditor', { tacticId });
+      const tactic = createTactic(store, { name: name || defaultName, type, folderId });
+      revealRecord(tactic.id, folderId);
+      navigation.navigate('TacticEditor', { tacticId: tactic.id });
     });
   });
 

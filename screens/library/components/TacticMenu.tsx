@@ -51,6 +51,11 @@ export function TacticMenu({ tactic }: { readonly tactic: Tactic }): ReactElemen
       onPress: () => runAction(() => keepConflictCopy(store, tacticId)),
     },
     {
+      title: t('common.actions.rename'),
+      icon: 'create-outline',
+      onPress: () => openSheet({ kind: 'renameTactic', tacticId }),
+    },
+    {
       title: t('common.actions.move'),
       icon: 'return-down-forward-outline',
       onPress: () => openSheet({ kind: 'moveTactic', tacticId }),

@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 export type LibrarySheet =
   | { readonly kind: 'newTactic' | 'newFolder'; readonly folderId: string | null }
   | { readonly kind: 'folderMenu' | 'moveFolder'; readonly folderId: string }
-  | { readonly kind: 'tacticMenu' | 'moveTactic'; readonly tacticId: string };
+  | { readonly kind: 'tacticMenu' | 'renameTactic' | 'moveTactic'; readonly tacticId: string };
 
 /** The library screen's view state, as its rows and sheets change it. */
 export type LibraryCommands = {

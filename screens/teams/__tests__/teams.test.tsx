@@ -2,7 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 import { Linking, Platform } from 'react-native';
 
-import { U16_TEAM_ID } from '../../../dev/seed/seedIds';
+import { U10_TEAM_ID, U16_TEAM_ID } from '../../../dev/seed/seedIds';
 import { seedTeams } from '../../../dev/seed/seedTeams';
 import { createPickedFile } from '../../../dev/standIns/createDeviceStandIns';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -113,6 +113,33 @@ describe('teams', () => {
 
     const { id } = listRecords(app, 'teams').find(({ name }) => name === 'Riverside U17');
     expect(selectRoster(app.store.getState(), id)).toHaveLength(15);
+  });
+
+  it('fills the match format from a preset', async () => {
+    const { store } = await openRoute('TeamForm', TEAM);
+    await pressButton('7v7');
+
+    await pressButton('Save');
+
+    expect(store.getState().records.teams.get(U16_TEAM_ID)).toMatchObject({
+      playersPerSide: 7,
+      periodCount: 2,
+      periodMinutes: 25,
+    });
+  });
+
+  it('opens the target team after copying players', async () => {
+    await openRoute('PlayerSelection', { ...TEAM, purpose: 'copy', targetTeamId: U10_TEAM_ID });
+
+    await pressButton('Copy 16 players');
+
+    expect(await screen.findByText('26 players')).toBeOnTheScreen();
+  });
+
+  it('starts the team for copied players with the format of their team', async () => {
+    await openRoute('TeamForm', { copySourceTeamId: U10_TEAM_ID });
+
+    expect(screen.getByRole('button', { name: '7v7' })).toBeSelected();
   });
 
   it('drops a checked player whom a sync deletes from the selection', async () => {

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Button } from '../../../components/ui/Button';
 import { LIST_CONTENT_STYLE } from '../../../components/ui/ScreenLayout';
 import { SPACING } from '../../../constants/theme';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 
 type ChildrenProps = { readonly children: ReactNode };
@@ -22,9 +24,20 @@ export function EmptyListFrame({ children }: ChildrenProps): ReactElement {
   );
 }
 
-/** Holds a section's main action below its list. */
-export function ListActionBar({ children }: ChildrenProps): ReactElement {
-  return <View style={styles.actionBar}>{children}</View>;
+type AddButtonProps = { readonly label: string; readonly onPress: () => void };
+
+/** A section's main action below its list. In a short window, ToolbarAddButton replaces it. */
+export function FooterAddButton(props: AddButtonProps): ReactElement | null {
+  if (useIsShortWindow()) return null;
+  return (
+    <View style={styles.actionBar}>
+      <Button {...props} icon="add" />
+    </View>
+  );
+}
+
+export function ToolbarAddButton(props: AddButtonProps): ReactElement | null {
+  return useIsShortWindow() ? <Button {...props} variant="text" isCompact icon="add" /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SortSelector } from '../../../components/ui/SortSelector';
@@ -9,12 +9,14 @@ type ReportToolbarProps = {
   readonly reportCount: number;
   readonly sortKey: ReportSortKey;
   readonly onSortKeyChange: (sortKey: ReportSortKey) => void;
+  readonly children?: ReactNode;
 };
 
 export function ReportToolbar({
   reportCount,
   sortKey,
   onSortKeyChange,
+  children,
 }: ReportToolbarProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -28,6 +30,7 @@ export function ReportToolbar({
         value={sortKey}
         onChange={onSortKeyChange}
       />
+      {children}
     </ListToolbar>
   );
 }

@@ -18,7 +18,7 @@ import { useThemeColors } from '../../../hooks/useTheme';
 import type { Player, Team } from '../../../schemas/collections';
 import { assertRosterCapacity } from '../../../state/teams/playerActions';
 import { selectRoster, selectTeamPlayers } from '../../../state/teams/teamSelectors';
-import { EmptyListFrame, ListActionBar, SORTED_LIST_PROPS } from './ListFrame';
+import { EmptyListFrame, FooterAddButton, SORTED_LIST_PROPS, ToolbarAddButton } from './ListFrame';
 import { ListToolbar } from './ListToolbar';
 
 type RosterItem = Player | 'archiveToggle';
@@ -116,12 +116,11 @@ export function RosterList({ team }: { readonly team: Team }): ReactElement {
         ListHeaderComponent={
           <ListToolbar label={t('teams.playerCount', { count: roster.length })}>
             {importButton}
+            <ToolbarAddButton {...addAction} />
           </ListToolbar>
         }
       />
-      <ListActionBar>
-        <Button {...addAction} />
-      </ListActionBar>
+      <FooterAddButton {...addAction} />
     </>
   );
 }

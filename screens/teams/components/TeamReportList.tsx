@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { PlayerRow } from '../../../components/teams/PlayerRow';
 import { BottomSheet } from '../../../components/ui/BottomSheet';
-import { Button } from '../../../components/ui/Button';
 import { CardSegment } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import type { ReportSortKey } from '../../../domain/reports/sortReports';
@@ -14,7 +13,7 @@ import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import type { Team } from '../../../schemas/collections';
 import { selectTeamReports } from '../../../state/teams/reportSelectors';
 import { selectRoster } from '../../../state/teams/teamSelectors';
-import { EmptyListFrame, ListActionBar, SORTED_LIST_PROPS } from './ListFrame';
+import { EmptyListFrame, FooterAddButton, SORTED_LIST_PROPS, ToolbarAddButton } from './ListFrame';
 import { ReportRow } from './ReportRow';
 import { ReportToolbar } from './ReportToolbar';
 
@@ -61,12 +60,12 @@ export function TeamReportList({ team }: { readonly team: Team }): ReactElement 
                 reportCount={reports.length}
                 sortKey={sortKey}
                 onSortKeyChange={setSortKey}
-              />
+              >
+                <ToolbarAddButton {...mainAction} />
+              </ReportToolbar>
             }
           />
-          <ListActionBar>
-            <Button {...mainAction} icon="add" />
-          </ListActionBar>
+          <FooterAddButton {...mainAction} />
         </>
       )}
       {isChoosingPlayer && (

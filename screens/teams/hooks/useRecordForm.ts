@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { pickBy } from 'es-toolkit/object';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { useAsyncAction } from '../../../hooks/useRunAction';
+import { useRunAction } from '../../../hooks/useRunAction';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 
@@ -25,21 +24,16 @@ export function useRecordForm<Values extends FieldValues>(
   schema: z.ZodType<Values, Values>,
   defaultValues: DefaultValues<Values>,
 ): RecordForm<Values> {
-  const navigation = useNavigation();
-  const { runAction } = useAsyncAction();
+  const runAction = useRunAction();
   const form = useValidatedForm(schema, defaultValues);
   const { isDirty, dirtyFields } = form.formState;
   const { allowExit } = useUnsavedChangesGuard(isDirty);
   const createSubmitHandler = (save: SaveValues<Values>) => () =>
-    void runAction(
-      form.handleSubmit((values) => {
-        // A second tap can arrive while the screen closes, and would save a duplicate.
-        if (!navigation.isFocused()) return false;
-        const changes = pickBy(values, (_value, fieldName) =>
-          Boolean(dirtyFields[fieldName as keyof typeof dirtyFields]),
-        );
-        return save(values, changes);
-      }),
-    );
+    void form.handleSubmit((values) => {
+      const changes = pickBy(values, (_value, fieldName) =>
+        Boolean(dirtyFields[fieldName as keyof typeof dirtyFields]),
+      );
+      return runAction(() => save(values, changes));
+    })();
   return { form, createSubmitHandler, allowExit };
 }

@@ -106,6 +106,12 @@ describe('duplicateTactic', () => {
     expect(duplicateTactic(store, source).name).toBe(`${'x'.repeat(73)} (copy)`);
   });
 
+  it('numbers a second copy', () => {
+    const source = createTactic(store, { name: 'Rondo' });
+    duplicateTactic(store, source);
+    expect(duplicateTactic(store, source).name).toBe('Rondo (copy 2)');
+  });
+
   it('does not split a surrogate pair', () => {
     const source = createTactic(store, { name: '🥅'.repeat(40) });
     expect(duplicateTactic(store, source).name).toBe(`${'🥅'.repeat(36)} (copy)`);
