@@ -67,3 +67,13 @@ export function filterEntriesInPeriod(
     ? filterEntriesInRange(entries, todayStart, Infinity)
     : filterEntriesInRange(entries, -Infinity, todayStart).reverse();
 }
+
+/** Returns the trainings from `today` on that are not cancelled. */
+export function listUpcomingTrainings(
+  entries: readonly ScheduleEntry[],
+  today: string,
+): ScheduleEvent[] {
+  return filterEntriesInPeriod(entries, 'upcoming', today)
+    .map(({ event }) => event)
+    .filter(({ kind, isCancelled }) => kind === 'training' && !isCancelled);
+}

@@ -3,6 +3,7 @@ import { pick } from 'es-toolkit/object';
 import { toCalendarDate } from '../../domain/dates/calendarDates';
 import { canAccessTeam, canWriteRecord } from '../../domain/permissions/permissions';
 import { DEFAULT_DURATION_MINUTES } from '../../domain/schedule/eventTimes';
+import { listUpcomingTrainings } from '../../domain/schedule/scheduleEntries';
 import { getLinkedValues } from '../../domain/sessions/sessionEvents';
 import { shortenText } from '../../domain/text/shortenText';
 import type { ScheduleEvent, Session } from '../../schemas/collections';
@@ -10,18 +11,33 @@ import { MAX_TITLE_LENGTH, type SessionFormValues } from '../../schemas/sessions
 import { selectActor } from '../account/accountSelectors';
 import type { AppStore } from '../AppState';
 import { createRecord, updateRecord } from '../records/writeRecords';
+import { selectScheduleEntries } from '../schedule/scheduleSelectors';
 import { selectTeams } from '../teams/teamSelectors';
+import { selectEventSessions } from './sessionSelectors';
 
 function getToday(store: AppStore): string {
   return toCalendarDate(store.services.clock.getTime());
 }
 
+function findUnplannedTraining(store: AppStore, teamId: string): ScheduleEvent | undefined {
+  const state = store.getState();
+  const now = store.services.clock.getTime();
+  return listUpcomingTrainings(selectScheduleEntries(state, teamId), getToday(store)).find(
+    ({ id, end }) => end > now && selectEventSessions(state, id).length === 0,
+  );
+}
+
+/** Without an eventId, the coach of one team plans its next training that has no session. */
 export function getNewSessionValues(store: AppStore, eventId?: string): SessionFormValues {
   const state = store.getState();
-  const event = state.records.events.get(eventId ?? '');
   const teams = selectTeams(state);
+  const onlyTeam = teams.length === 1 ? teams[0] : undefined;
+  const event =
+    eventId === undefined
+      ? onlyTeam && findUnplannedTraining(store, onlyTeam.id)
+      : state.records.events.get(eventId);
   return {
-    teamId: teams.length === 1 ? (teams[0]?.id ?? null) : null,
+    teamId: onlyTeam?.id ?? null,
     eventId: null,
     title: event?.title ?? '',
     date: getToday(store),

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '../../../components/ui/SelectField';
-import { filterEntriesInPeriod } from '../../../domain/schedule/scheduleEntries';
+import { listUpcomingTrainings } from '../../../domain/schedule/scheduleEntries';
 import { formatEventTimes } from '../../../domain/schedule/eventText';
 import { useAppState } from '../../../hooks/useAppStore';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
@@ -29,10 +29,7 @@ export function TrainingField({
   const today = useToday();
   const entries = useAppState((state) => selectScheduleEntries(state, teamId));
   const linkedEvent = useAppState((state) => state.records.events.get(eventId ?? ''));
-  const nextEvents = filterEntriesInPeriod(entries, 'upcoming', today)
-    .map(({ event }) => event)
-    .filter(({ kind, isCancelled }) => kind === 'training' && !isCancelled)
-    .slice(0, MAX_OPTION_COUNT);
+  const nextEvents = listUpcomingTrainings(entries, today).slice(0, MAX_OPTION_COUNT);
   const events =
     linkedEvent && !nextEvents.includes(linkedEvent) ? [linkedEvent, ...nextEvents] : nextEvents;
   if (events.length === 0) return null;

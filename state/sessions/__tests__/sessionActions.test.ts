@@ -4,12 +4,25 @@ import { listTrainings } from '../../../dev/seed/seedTraining';
 import { createTestStore } from '../../../dev/testing/createTestStore';
 import { buildSessionList } from '../../../domain/sessions/sessionList';
 import { updateRecord } from '../../records/writeRecords';
-import { duplicateSession, linkSession } from '../sessionActions';
+import { duplicateSession, getNewSessionValues, linkSession } from '../sessionActions';
 import { selectEventSessions, selectSessions } from '../sessionSelectors';
 
 const createStore = (role?) => createTestStore({ role, seed: seedClub });
 const getSession = (store, id = SESSION_ID) => store.getState().records.sessions.get(id);
 const getFreeTraining = (store) => listTrainings(store, U16_TEAM_ID).at(-1);
+
+describe('getNewSessionValues', () => {
+  it('proposes the next training without a session to the coach of one team', async () => {
+    expect(getNewSessionValues(await createStore('coach'))).toMatchObject({
+      eventId: expect.any(String),
+      date: '2027-01-19',
+    });
+  });
+
+  it('proposes no training to a user with several teams', async () => {
+    expect(getNewSessionValues(await createStore('admin')).eventId).toBeNull();
+  });
+});
 
 describe('duplicateSession', () => {
   it('dates the copy of a past session today', async () => {
