@@ -32,7 +32,7 @@ const COMPACT_THUMBNAIL_SIZE = { width: 60, height: 44 };
 
 type TacticRowProps = {
   readonly tactic: Tactic;
-  /** Follows the type, in place of the updated date. */
+  /** Replaces the type's name and the updated date. */
   readonly detail?: string;
   readonly onPress?: () => void;
   /** A control beside the pressable area. */
@@ -59,7 +59,7 @@ export function TacticRow({ tactic, detail, onPress, action }: TacticRowProps): 
   const defaultDetail = useDefaultDetail(tactic);
   const thumbnailSize = useIsShortWindow() ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
   const name = formatTacticName(tactic, t);
-  const subtitle = `${t(`common.tacticTypes.${tactic.type}`)} · ${detail ?? defaultDetail}`;
+  const subtitle = detail ?? `${t(`common.tacticTypes.${tactic.type}`)} · ${defaultDetail}`;
   const Container = onPress ? Touchable : View;
   return (
     <View style={styles.row}>

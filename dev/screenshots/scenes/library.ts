@@ -67,7 +67,7 @@ async function seedLongSession(testStore: TestStore): Promise<void> {
 async function holdBlockAtBottom(page: Page): Promise<void> {
   await page.getByLabel('Reorder Dribbling gates').hover();
   await page.mouse.down();
-  await page.mouse.move(300, (page.viewportSize()?.height ?? 0) - 140, { steps: 20 });
+  await page.mouse.move(300, (page.viewportSize()?.height ?? 0) - 90, { steps: 20 });
   await page.waitForTimeout(4000);
 }
 
