@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { TextField } from '../../components/ui/TextField';
 import type { DateInput, DatePickerProps } from '../../services/dateInput';
@@ -9,15 +9,17 @@ import type { DateInput, DatePickerProps } from '../../services/dateInput';
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 function TextDatePicker({ mode, value, onChange }: DatePickerProps): ReactElement {
-  const handleChangeText = (text: string): void => {
-    const date = parse(text, PATTERNS[mode], value);
+  const [text, setText] = useState(format(value, PATTERNS[mode]));
+  const handleChangeText = (nextText: string): void => {
+    setText(nextText);
+    const date = parse(nextText, PATTERNS[mode], value);
     if (isValid(date)) onChange(date);
   };
   return (
     <TextField
       testID="date-input"
       label={PATTERNS[mode].toUpperCase()}
-      defaultValue={format(value, PATTERNS[mode])}
+      value={text}
       onChangeText={handleChangeText}
     />
   );
