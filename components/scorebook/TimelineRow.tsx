@@ -54,11 +54,7 @@ export function TimelineRow({ entry, format, onPress }: TimelineRowProps): React
           <EventIcon kind={kind} color={kind === 'goal' ? 'accentText' : 'textSecondary'} />
           <View style={styles.text}>
             <AppText variant="bodyStrong">{title}</AppText>
-            {!!detail && (
-              <AppText variant="secondary" numberOfLines={2}>
-                {detail}
-              </AppText>
-            )}
+            {!!detail && <AppText variant="secondary">{detail}</AppText>}
           </View>
         </>
       )}

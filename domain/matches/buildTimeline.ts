@@ -14,6 +14,8 @@ export type TimelineEntry = {
   readonly stat: MatchStat;
   /** The score after this entry. */
   readonly score: Score;
+  /** The further substitutions that mergeSubstitutions put in this entry. */
+  readonly mergedStats?: readonly MatchStat[];
 };
 
 const MINOR_KINDS: readonly TimelineKind[] = ['shot', 'shotOnTarget', 'save', 'tackle', 'foul'];
@@ -42,4 +44,24 @@ export function buildTimeline(stats: readonly MatchStat[]): TimelineEntry[] {
     }
   }
   return [...entries.values()];
+}
+
+/** Joins consecutive substitutions that were made at the same clock reading. */
+export function mergeSubstitutions(entries: readonly TimelineEntry[]): TimelineEntry[] {
+  const mergedEntries: TimelineEntry[] = [];
+  for (const entry of entries) {
+    const previous = mergedEntries.at(-1);
+    const isSimultaneous =
+      previous?.kind === 'substitution' &&
+      entry.kind === 'substitution' &&
+      previous.stat.period === entry.stat.period &&
+      previous.stat.elapsedSeconds === entry.stat.elapsedSeconds;
+    if (isSimultaneous) {
+      const mergedStats = [...(previous.mergedStats ?? []), entry.stat];
+      mergedEntries[mergedEntries.length - 1] = { ...previous, mergedStats };
+    } else {
+      mergedEntries.push(entry);
+    }
+  }
+  return mergedEntries;
 }

@@ -25,7 +25,7 @@ type EntryDescription = {
   readonly detail: string;
 };
 
-type DescribedEntry = Pick<TimelineEntry, 'kind' | 'stat'>;
+type DescribedEntry = Pick<TimelineEntry, 'kind' | 'stat' | 'mergedStats'>;
 
 /** `player` is undefined for a player who was deleted after the match. */
 export function getPlayerName(player: NamedPlayer | undefined, t: TFunction): string {
@@ -45,7 +45,7 @@ export function describeSubstitution(
 }
 
 function describeEvent(
-  { kind, stat }: DescribedEntry,
+  { kind, stat, mergedStats = [] }: DescribedEntry,
   { t, players, format }: DescriptionContext,
 ): Partial<EntryDescription> & { readonly title: string } {
   const getName = (playerId: string | null): string =>
@@ -75,8 +75,13 @@ function describeEvent(
     }
     case 'substitution':
       return {
-        title: t('scorebook.events.substitution'),
-        detail: describeSubstitution(stat, { t, players }),
+        title:
+          mergedStats.length > 0
+            ? t('scorebook.lastEvent.substitutions', { count: mergedStats.length + 1 })
+            : t('scorebook.events.substitution'),
+        detail: [stat, ...mergedStats]
+          .map((change) => describeSubstitution(change, { t, players }))
+          .join(' · '),
       };
     case 'shootoutKick':
     case 'shootoutKickAgainst': {

@@ -3,7 +3,12 @@ import type { TFunction } from 'i18next';
 import type { Match, MatchStat, Player } from '../../schemas/collections';
 import type { MatchSummary } from '../../schemas/matchSummary';
 import type { ShotInterval } from '../charts/buildShotChart';
-import { buildTimeline, isKeyEntry, type TimelineEntry } from '../matches/buildTimeline';
+import {
+  buildTimeline,
+  isKeyEntry,
+  mergeSubstitutions,
+  type TimelineEntry,
+} from '../matches/buildTimeline';
 import { formatMinute } from '../matches/matchTime';
 import { summarizeMatch } from '../matches/summarizeMatch';
 import { getMatchOutcome, type MatchOutcome } from './computeSeasonStatistics';
@@ -70,6 +75,6 @@ export function buildMatchReport(
       MATCH_COLUMNS,
       rows.map((row) => row.totals),
     ),
-    keyEntries: timeline.filter(isKeyEntry),
+    keyEntries: mergeSubstitutions(timeline.filter(isKeyEntry)),
   };
 }

@@ -94,6 +94,7 @@ export const scorebook = {
   lastEvent: {
     hint: 'Tap a box to record what a player did. Tap a name for cards and substitutions.',
     undo: 'Undo {{description}}',
+    sentOff: '{{event}}, sent off',
     substitutions: '{{count}} substitutions',
   },
   goalDetails: {

@@ -37,7 +37,7 @@ export const statistics = {
   career: 'Career',
   goalsTitle: 'Goals',
   goalChartCaption: 'Each match: scored above the line, conceded below',
-  shotChartCaption: 'Shots through the match · bold green on target',
+  shotChartCaption: 'Shots by minute. Bolder means on target.',
   totalsTitle: 'Team totals',
   leadersTitle: 'Leaders',
   playingTimeTitle: 'Playing time',

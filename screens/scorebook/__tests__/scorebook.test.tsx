@@ -59,6 +59,13 @@ describe('the tap grid', () => {
     expect([getCount('Goal, Moreau'), getCount('Tackle, Nguyen')]).toEqual(['1', '1']);
   });
 
+  it('says that a second yellow sent the player off', async () => {
+    await openLiveScorebook();
+    await pressButton('Yellow card, Nguyen');
+    await pressButton('Yellow card, Nguyen');
+    expect(screen.getByText('1′ Yellow card · Nguyen, sent off')).toBeOnTheScreen();
+  });
+
   it('answers a tap with a haptic', async () => {
     await openLiveScorebook();
     impactAsync.mockClear();

@@ -23,12 +23,17 @@ export function LastEventRow({ match }: { readonly match: Match }): ReactElement
   const stats = useLiveMatch(match, (liveMatch) => liveMatch.undoableStats);
   const [request, setRequest] = useState<{ goal: MatchStat; detail: GoalDetail } | null>(null);
   const [stat] = stats;
+  const isSecondYellow = useLiveMatch(
+    match,
+    ({ statistics }) => !!stat && statistics.secondYellowIds.has(stat.id),
+  );
   const detail = stat && getMissingGoalDetail(stat);
 
   function describeLastEvent(): string {
     if (!stat) return t('scorebook.lastEvent.hint');
     if (stats.length > 1) return t('scorebook.lastEvent.substitutions', { count: stats.length });
-    return formatEvent(stat, { t, players, format: match });
+    const event = formatEvent(stat, { t, players, format: match });
+    return isSecondYellow ? t('scorebook.lastEvent.sentOff', { event }) : event;
   }
   const description = describeLastEvent();
 

@@ -39,7 +39,8 @@ type OpenSheet =
   | { readonly name: 'substitution'; readonly playerId?: string };
 
 function KeepAwake(): null {
-  useKeepAwake();
+  // Android rejects the deactivation once its activity is gone.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return null;
 }
 

@@ -6,6 +6,8 @@ import { seedMatchStats } from '../../../dev/seed/seedMatchStats';
 import { seedTeams } from '../../../dev/seed/seedTeams';
 import { createTestStore, launchTestStore } from '../../../dev/testing/createTestStore';
 import { playMatch } from '../../../dev/testing/playMatch';
+import { ScoredMatch } from '../../../dev/testing/ScoredMatch';
+import { describeTimelineEntry } from '../../../domain/matches/describeTimelineEntry';
 import { buildMatchReport } from '../../../domain/statistics/buildMatchReport';
 import { deleteRecord, flushRecords, loadMatchStats } from '../../records/writeRecords';
 import { startMatch } from '../../scorebook/clockActions';
@@ -118,5 +120,20 @@ it('lists their own goal without a scorer or a shot', async () => {
   expect(getMatchReport(MATCH_IDS.u16Last)).toMatchObject({
     scorersFor: ['Own goal 6′'],
     shotIntervals: [],
+  });
+});
+
+it('reports simultaneous substitutions in one entry', async () => {
+  const match = await ScoredMatch.kickOff(store);
+  match.substitutePlayer(7, 12);
+  match.substitutePlayer(9, 14);
+  const { players } = store.getState().records;
+
+  const entry = getMatchReport(match.id).keyEntries.at(-1);
+
+  expect(describeTimelineEntry(entry, { t: store.i18n.t, players, format: match.record })).toEqual({
+    minute: '1′',
+    title: '2 substitutions',
+    detail: 'Reid on for Moreau · Patel on for Álvarez',
   });
 });
