@@ -5,7 +5,7 @@ import { getSampleSubjects } from '../../../dev/documents/sampleSubjects';
 import { seedClub } from '../../../dev/seed/seedClub';
 import { MATCH_IDS } from '../../../dev/seed/seedIds';
 import { createSampleLink, scriptShareLinks } from '../../../dev/standIns/scriptShareLinks';
-import { renderApp } from '../../../dev/testing/renderApp';
+import { renderApp, waitForMountTimers } from '../../../dev/testing/renderApp';
 import { answerDialog, pressButton, pressText } from '../../../dev/testing/userActions';
 import { AppError } from '../../../domain/errors/AppError';
 
@@ -180,6 +180,7 @@ describe('the list of links', () => {
     expect(screen.getByText('Connect to see your links')).toBeVisible();
 
     await act(async () => services.connectivity.set(true));
+    await waitForMountTimers();
 
     expect(await screen.findByText('Winning it high')).toBeVisible();
   });
