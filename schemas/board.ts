@@ -80,6 +80,14 @@ export const storedBoardSchema = z.object({
     .refine((objects) => new Set(objects.map(({ id }) => id)).size === objects.length),
   frames: z.array(storedFrameSchema).min(1).max(MAX_FRAME_COUNT),
 });
+/** Drops the later frames without validating them. */
+export const firstFrameSchema = storedBoardSchema.extend({
+  frames: z
+    .array(z.unknown())
+    .transform((frames) => frames.slice(0, 1))
+    .pipe(storedBoardSchema.shape.frames),
+});
+export type StoredBoard = z.infer<typeof storedBoardSchema>;
 export type StoredFrame = z.infer<typeof storedFrameSchema>;
 
 export type BoardObject = Readonly<z.infer<typeof boardObjectSchema>>;

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { PITCH_COLORS, RADIUS } from '../../constants/theme';
-import { parseBoardOrEmpty } from '../../domain/board/boardCodec';
+import { parseBoardOrEmpty, parseFirstFrame } from '../../domain/board/boardCodec';
 import { getFrame } from '../../domain/board/boardQueries';
 import { buildThumbnail, type ThumbnailOptions } from '../../domain/board/drawing/buildThumbnail';
 import type { Size } from '../../domain/board/pitchLayout';
@@ -41,7 +41,7 @@ export function BoardThumbnail({
   isCropped = true,
   style,
 }: BoardThumbnailProps): ReactElement {
-  const board = parseBoardOrEmpty(tactic.board);
+  const board = frameIndex === 0 ? parseFirstFrame(tactic.board) : parseBoardOrEmpty(tactic.board);
   return (
     <View aria-hidden style={[styles.thumbnail, { width, height }, style]}>
       <FrameImage

@@ -1,10 +1,13 @@
 import { attempt } from 'es-toolkit/util';
+import type { z } from 'zod';
 
 import {
+  firstFrameSchema,
   storedBoardSchema,
   type Board,
   type Frame,
   type Position,
+  type StoredBoard,
   type StoredFrame,
 } from '../../schemas/board';
 import { isSamePosition } from './points';
@@ -13,15 +16,18 @@ import { reconcileBoard } from './reconcileBoard';
 const DEFAULT_FRAME_DURATION_MS = 1200;
 const MAX_CACHE_SIZE = 200;
 
-/** In order of last use, oldest first. */
-const boardsByText = new Map<string, Board | null>();
+/** By board text, in order of last use, oldest first. */
+type BoardCache = Map<string, Board | null>;
 
-function cacheBoard(text: string, board: Board | null): void {
-  boardsByText.delete(text);
-  boardsByText.set(text, board);
-  for (const oldestText of boardsByText.keys()) {
-    if (boardsByText.size <= MAX_CACHE_SIZE) break;
-    boardsByText.delete(oldestText);
+const boardCache: BoardCache = new Map();
+const firstFrameCache: BoardCache = new Map();
+
+function cacheBoard(cache: BoardCache, text: string, board: Board | null): void {
+  cache.delete(text);
+  cache.set(text, board);
+  for (const oldestText of cache.keys()) {
+    if (cache.size <= MAX_CACHE_SIZE) break;
+    cache.delete(oldestText);
   }
 }
 
@@ -32,9 +38,9 @@ export function createEmptyBoard(): Board {
   };
 }
 
-function decodeBoard(text: string): Board | null {
+function decodeBoard(text: string, schema: z.ZodType<StoredBoard>): Board | null {
   const [, json] = attempt((): unknown => JSON.parse(text));
-  const { data } = storedBoardSchema.safeParse(json);
+  const { data } = schema.safeParse(json);
   if (!data) return null;
   let previousPositions: Frame['positions'] = {};
   const frames = data.frames.map((storedFrame): Frame => {
@@ -51,12 +57,16 @@ function decodeBoard(text: string): Board | null {
   return reconcileBoard({ objects: data.objects, frames });
 }
 
+function readBoard(cache: BoardCache, text: string, schema: z.ZodType<StoredBoard>): Board | null {
+  const cachedBoard = cache.get(text);
+  const board = cachedBoard === undefined ? decodeBoard(text, schema) : cachedBoard;
+  cacheBoard(cache, text, board);
+  return board;
+}
+
 /** Returns null when text is not a valid board. Recently used texts return the same object. */
 export function parseBoard(text: string): Board | null {
-  const cachedBoard = boardsByText.get(text);
-  const board = cachedBoard === undefined ? decodeBoard(text) : cachedBoard;
-  cacheBoard(text, board);
-  return board;
+  return readBoard(boardCache, text, storedBoardSchema);
 }
 
 const EMPTY_BOARD = createEmptyBoard();
@@ -64,6 +74,11 @@ const EMPTY_BOARD = createEmptyBoard();
 /** For read-only views, which show the empty pitch in place of an unreadable board. */
 export function parseBoardOrEmpty(text: string): Board {
   return parseBoard(text) ?? EMPTY_BOARD;
+}
+
+/** Like parseBoardOrEmpty, for views of frame 0 only: the result may lack the later frames. */
+export function parseFirstFrame(text: string): Board {
+  return boardCache.get(text) ?? readBoard(firstFrameCache, text, firstFrameSchema) ?? EMPTY_BOARD;
 }
 
 /** Stores a position only on the frames where it changes. */
@@ -82,6 +97,6 @@ export function serializeBoard(board: Board): string {
   });
   const text = JSON.stringify({ objects: board.objects, frames });
   // The editor reads back what it saves, and redraws only the frames whose identity changed.
-  cacheBoard(text, board);
+  cacheBoard(boardCache, text, board);
   return text;
 }

@@ -1,4 +1,4 @@
-import { createEmptyBoard, parseBoard, serializeBoard } from '../boardCodec';
+import { createEmptyBoard, parseBoard, parseFirstFrame, serializeBoard } from '../boardCodec';
 import { countEquipment } from '../boardQueries';
 import { composeBoard } from '../composeBoard';
 import { drawArrow } from '../drawArrow';
@@ -186,6 +186,12 @@ describe('playback', () => {
 });
 
 describe('stored text', () => {
+  it('yields the first frame alone, with its arrows', () => {
+    const board = createThreeFrames();
+    // The trailing space makes a text that is not in the cache.
+    expect(parseFirstFrame(`${serializeBoard(board)} `).frames).toEqual([board.frames[0]]);
+  });
+
   it('holds the previous position of an object that a frame omits', () => {
     const frame = { durationMs: 1000, movements: {} };
     const text = JSON.stringify({
