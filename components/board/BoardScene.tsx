@@ -37,7 +37,10 @@ function DraggableArrow({ arrow, preview }: DraggableArrowProps): ReactElement {
   return <AnimatedArrow paths={paths} style={arrow.style} color={arrow.color} />;
 }
 
-type BoardSceneProps = Pick<ObjectSpriteProps, 'viewport' | 'preview' | 'getAccessibilityProps'> & {
+type BoardSceneProps = Pick<
+  ObjectSpriteProps,
+  'viewport' | 'resolution' | 'preview' | 'getAccessibilityProps'
+> & {
   readonly objects: Board['objects'];
   readonly timeline: Timeline;
   readonly colors: TeamColors;

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type AccessibilityProps } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
 import { describeObject } from '../../domain/board/describeObject';
@@ -18,22 +18,35 @@ type ObjectImageProps = TeamColors & {
   readonly object: BoardObject;
   readonly rotation: number;
   readonly viewport: Viewport;
+  /** Draws the image at this multiple of its size, since a zoom only stretches its pixels. */
+  readonly resolution?: number;
 };
 
 const ObjectImage = memo(function ObjectImage({
   object,
   rotation,
   viewport: { layout, scale },
+  resolution = 1,
   ...colors
 }: ObjectImageProps): ReactElement {
   const size = measureSprite(object, layout, rotation);
+  const [width, height] = [size.width * scale, size.height * scale];
+  // A zone can be as large as the pitch.
+  const factor = object.kind === 'zone' ? 1 : resolution;
+  const reduction = {
+    marginHorizontal: (width * (1 - factor)) / 2,
+    marginVertical: (height * (1 - factor)) / 2,
+    transform: [{ scale: 1 / factor }],
+  };
   return (
-    <ShapeCanvas
-      width={size.width * scale}
-      height={size.height * scale}
-      bounds={centerBounds(ORIGIN, size)}
-      shapes={buildObjectShapes(object, { ...ORIGIN, rotation }, { ...colors, layout })}
-    />
+    <View style={factor > 1 && reduction}>
+      <ShapeCanvas
+        width={width * factor}
+        height={height * factor}
+        bounds={centerBounds(ORIGIN, size)}
+        shapes={buildObjectShapes(object, { ...ORIGIN, rotation }, { ...colors, layout })}
+      />
+    </View>
   );
 });
 

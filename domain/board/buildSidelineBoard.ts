@@ -8,7 +8,6 @@ type SidelineOptions = {
   /** The players who are on the pitch. */
   readonly players: readonly SquadPlayer[];
   readonly goalkeeperId: string | null;
-
   /** The match's formation, and the position on it of each starter. */
   readonly formationBoard: Board;
   readonly positionIdByPlayerId: Readonly<Record<string, string>>;

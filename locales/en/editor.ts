@@ -29,7 +29,7 @@ export const editor = {
   hints: {
     start: 'Start with a formation',
     startAlternative: 'or pick a tool and tap the pitch',
-    place: 'Tap the pitch to place it',
+    addObject: 'Tap the pitch to place it',
     drawArrow: 'Draw from a player or the ball, then press Play',
     drawZone: 'Drag across the pitch to mark a zone',
     nothingToPlay: 'Draw a run or a pass from a player, then press Play.',

@@ -34,6 +34,30 @@ async function touchPitch(
   await page.waitForTimeout(120);
 }
 
+/** Moves two fingers, side by side, from startGap to endGap points apart, and by shiftY. */
+async function pinchPitch(
+  page: Page,
+  startGap: number,
+  endGap: number,
+  shiftY: number,
+): Promise<void> {
+  const box = await page.getByTestId('board-stage').last().boundingBox();
+  if (!box) throw new Error('board-stage is not visible');
+  const client = await page.context().newCDPSession(page);
+  const stepCount = 10;
+  for (let step = 0; step <= stepCount; step += 1) {
+    const gap = startGap + ((endGap - startGap) * step) / stepCount;
+    const touchPoints = [-0.5, 0.5].map((side, id) => ({
+      id,
+      x: box.x + box.width / 2 + side * gap,
+      y: box.y + box.height / 2 + (shiftY * step) / stepCount,
+    }));
+    const type = step === 0 ? 'touchStart' : 'touchMove';
+    await client.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+  await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 async function applyTool(
   page: Page,
   settings: PitchSettings,
@@ -243,6 +267,10 @@ export const editorScenes: readonly Scene[] = [
     },
   ),
   createLibraryScene('second-frame', pressButtons('Frame 2')),
+  createLibraryScene('zoomed', async (page) => {
+    await pinchPitch(page, 80, 240, 0);
+    await pinchPitch(page, 80, 80, 200);
+  }),
   createLibraryScene('menu', pressButtons('More options')),
   createLibraryScene('details', pressButtons(/Edit name and details/)),
   createLibraryScene('pitch', pressButtons('More options', /Pitch and team colours/)),

@@ -5,7 +5,7 @@ import { composeBoard } from '../composeBoard';
 import { buildThumbnail } from '../drawing/buildThumbnail';
 import { applyFormation, getDefaultFormation } from '../formations';
 import { findMenuTop } from '../gestures/findMenuTop';
-import { applyPinch, locateTouch, NO_ZOOM } from '../gestures/zoom';
+import { locateTouch, NO_ZOOM, scaleZoom } from '../gestures/zoom';
 import { fitViewport, toBoardPoint, toCanvasPoint } from '../pitchLayout';
 import { containsPoint } from '../points';
 
@@ -26,6 +26,15 @@ it('draws the top goal on the right of a wide view', () => {
     x: 0.5,
     y: 0,
   });
+});
+
+it('shows every player of a long drill in its thumbnail', () => {
+  const { objects, frames } = composeBoard(SETTINGS, {
+    home: { 2: [50, 22], 3: [80, 50], 4: [50, 78] },
+    steps: [{ moves: [['h2', 'run', [60, 25]]] }],
+  });
+  const { bounds } = buildThumbnail(objects, frames[0], THUMBNAIL_OPTIONS);
+  expect(containsPoint(bounds, toCanvasPoint(VIEWPORT.layout, { x: 0.5, y: 0.78 }))).toBe(true);
 });
 
 it('crops a thumbnail to the objects', () => {
@@ -54,7 +63,7 @@ it('draws a thumbnail of 22 players with at most 12 paths', () => {
 
 it('keeps the point between the fingers fixed during a pinch', () => {
   const focus = { x: 300, y: 100 };
-  const zoom = applyPinch(NO_ZOOM, focus, focus, 2, VIEWPORT.size);
+  const zoom = scaleZoom(NO_ZOOM, focus, 2, VIEWPORT.size);
   expect(zoom.scale).toBe(2);
   expect(locateTouch(VIEWPORT, zoom, focus)).toEqual(locateTouch(VIEWPORT, NO_ZOOM, focus));
 });
@@ -70,4 +79,8 @@ it('never puts the menu over a selected player', () => {
     }),
     { seed: 7 },
   );
+});
+
+it('keeps the zoom when the pinch factor is NaN', () => {
+  expect(scaleZoom(NO_ZOOM, { x: 10, y: 10 }, NaN, VIEWPORT.size)).toEqual(NO_ZOOM);
 });

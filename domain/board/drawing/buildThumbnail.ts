@@ -26,6 +26,10 @@ export type ThumbnailOptions = PitchSettings &
 /** Canvas units. */
 const CROP_PADDING = 26;
 const MIN_CROP_WIDTH = 230;
+/** Crop width ÷ canvas width, above which the whole pitch on its side is larger. */
+const MAX_CROP_RATIO = 1.45;
+/** A board with more players shows team shapes, whose far side a thumbnail can omit. */
+const MAX_DRILL_PLAYER_COUNT = 12;
 /** Points per canvas unit from which numbers and labels are legible. */
 const MIN_DETAIL_SCALE = 0.55;
 
@@ -74,10 +78,11 @@ function chooseView(
       Math.min(layout.width, content.width + 2 * CROP_PADDING),
       (content.height + 2 * CROP_PADDING) * aspectRatio,
     );
-    if (contentWidth <= layout.width * 1.2) {
+    if (contentWidth <= layout.width * MAX_CROP_RATIO) {
       return { layout, bounds: fitBounds(layout, getCenter(content), contentWidth, aspectRatio) };
     }
-    if (arrowPoints.length > 0) {
+    const playerCount = objects.filter(({ kind }) => kind === 'player').length;
+    if (arrowPoints.length > 0 && playerCount > MAX_DRILL_PLAYER_COUNT) {
       const actionCenter = getCenter(computeBounds(arrowPoints));
       return { layout, bounds: fitBounds(layout, actionCenter, layout.width, aspectRatio) };
     }
@@ -90,7 +95,7 @@ function chooseView(
   };
 }
 
-/** A cropped thumbnail shows all objects if they fit, else the arrows, else the whole pitch. */
+/** A cropped thumbnail shows all objects if they fit, else the arrows of a crowded board, else the whole pitch. */
 export function buildThumbnail(
   objects: Board['objects'],
   frame: Frame,

@@ -8,22 +8,25 @@ const MAX_ZOOM_SCALE = 3;
 export type Zoom = Point & { readonly scale: number };
 export const NO_ZOOM: Zoom = { x: 0, y: 0, scale: 1 };
 
-/** Keeps the content under startFocus under `focus`, and the view filled. */
-export function applyPinch(
-  startZoom: Zoom,
-  startFocus: Point,
-  focus: Point,
-  pinchScale: number,
-  size: Size,
-): Zoom {
+/** Moves the content by `offset`, as far as it still fills a view of `size`. */
+export function panZoom({ x, y, scale }: Zoom, offset: Point, size: Size): Zoom {
   'worklet';
-  const scale = clampValue(startZoom.scale * pinchScale, 1, MAX_ZOOM_SCALE);
-  const ratio = scale / startZoom.scale;
   return {
     scale,
-    x: clampValue(focus.x - (startFocus.x - startZoom.x) * ratio, size.width * (1 - scale), 0),
-    y: clampValue(focus.y - (startFocus.y - startZoom.y) * ratio, size.height * (1 - scale), 0),
+    x: clampValue(x + offset.x, size.width * (1 - scale), 0),
+    y: clampValue(y + offset.y, size.height * (1 - scale), 0),
   };
+}
+
+/** Multiplies the scale by `factor`, and keeps the content that is under `focus` there. */
+export function scaleZoom(zoom: Zoom, focus: Point, factor: number, size: Size): Zoom {
+  'worklet';
+  // Two touches at one point give a factor of 0 ÷ 0, which would corrupt every later touch.
+  if (Number.isNaN(factor)) return zoom;
+  const scale = clampValue(zoom.scale * factor, 1, MAX_ZOOM_SCALE);
+  const ratio = 1 - scale / zoom.scale;
+  const offset = { x: (focus.x - zoom.x) * ratio, y: (focus.y - zoom.y) * ratio };
+  return panZoom({ ...zoom, scale }, offset, size);
 }
 
 /** Converts a touch in the zoomed view to canvas units. */

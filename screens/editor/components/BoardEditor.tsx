@@ -132,7 +132,6 @@ export function BoardEditor({
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   row: { flexDirection: 'row' },
-
   grass: { flex: 1, backgroundColor: PITCH_COLORS.grass },
   stage: { flex: 1, overflow: 'hidden' },
   panel: { backgroundColor: colors.surface },

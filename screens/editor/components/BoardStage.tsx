@@ -29,6 +29,9 @@ import { SELECTION_MENU_HEIGHT, SelectionMenu } from './SelectionMenu';
 import { SelectionLayer } from './SelectionLayer';
 import { StageHint } from './StageHint';
 
+/** Keeps numbers sharp at the highest zoom, for four times the bitmap memory of the sprites. */
+const ZOOMED_RESOLUTION = 2;
+
 type BoardStageProps = {
   readonly viewport: Viewport;
   readonly timeline: Timeline;
@@ -95,6 +98,7 @@ export function BoardStage({
               viewport={viewport}
               playback={playback}
               preview={preview}
+              resolution={settledZoom.scale > 1 ? ZOOMED_RESOLUTION : 1}
               getAccessibilityProps={getAccessibilityProps}
               underlay={
                 isEditing && (
@@ -108,14 +112,7 @@ export function BoardStage({
                 )
               }
             >
-              {isEditing && (
-                <SelectionLayer
-                  viewport={viewport}
-                  context={context}
-                  drag={drag}
-                  preview={preview}
-                />
-              )}
+              {isEditing && <SelectionLayer viewport={viewport} context={context} drag={drag} />}
             </BoardScene>
           </Animated.View>
         </View>

@@ -12,7 +12,7 @@ import type { EditorState } from '../../../state/editor/editorSession';
 import { useEditorState } from '../hooks/useEditor';
 import type { OpenSheet } from '../sheets/EditorSheet';
 
-type HintName = 'startAlternative' | 'place' | 'drawArrow' | 'drawZone';
+type HintName = 'startAlternative' | 'addObject' | 'drawArrow' | 'drawZone';
 
 /** Each hint shows until the board holds what it explains. */
 function selectHint({ board, tool }: EditorState): HintName | null {
@@ -20,7 +20,7 @@ function selectHint({ board, tool }: EditorState): HintName | null {
   if (isArrowTool(tool)) return isAnimated(board) || hasKind('arrow') ? null : 'drawArrow';
   if (tool === 'zone') return hasKind('zone') ? null : 'drawZone';
   if (board.objects.length > 0) return null;
-  return tool === 'move' ? 'startAlternative' : 'place';
+  return tool === 'move' ? 'startAlternative' : 'addObject';
 }
 
 export function StageHint({ openSheet }: { readonly openSheet: OpenSheet }): ReactElement | null {

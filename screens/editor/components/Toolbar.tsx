@@ -113,7 +113,6 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: 3,
     borderRadius: 14,
   },
-
   gridTool: { width: '25%' },
   activeTool: { backgroundColor: colors.primaryContainer },
   icon: { height: 26, justifyContent: 'center', pointerEvents: 'none' },

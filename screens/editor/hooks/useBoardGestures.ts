@@ -3,6 +3,7 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
+import { MIN_TOUCH_SIZE } from '../../../constants/theme';
 import {
   extendDrag,
   resolveDragIntent,
@@ -14,7 +15,6 @@ import type { Viewport } from '../../../domain/board/pitchLayout';
 import { useHapticFeedback } from '../../../hooks/useHapticFeedback';
 import { useRunAction } from '../../../hooks/useRunAction';
 import type { Point } from '../../../schemas/board';
-import { MIN_TOUCH_SIZE } from '../../../constants/theme';
 import { applyDrag, applyTap } from '../../../state/editor/touchActions';
 import { useEditorSession } from './useEditor';
 import type { PinchZoom } from './usePinchZoom';
@@ -35,7 +35,7 @@ type BoardGestureOptions = {
 export function useBoardGestures({
   viewport,
   context,
-  pinchZoom: { gesture: pinch, zoom },
+  pinchZoom: { zoom, createGestures: createZoomGestures },
   onInterrupt,
   onRequestText,
 }: BoardGestureOptions): {
@@ -84,6 +84,10 @@ export function useBoardGestures({
       'worklet';
       return MIN_TOUCH_SIZE / 2 / (viewport.scale * zoom.get().scale);
     };
+    const cancelDrag = (): void => {
+      'worklet';
+      drag.set(null);
+    };
     const pan = Gesture.Pan()
       .withTestId('board-pan')
       .enabled(isEditable)
@@ -111,7 +115,7 @@ export function useBoardGestures({
         const current = drag.get();
         isDragging.set(false);
         if (current && isSuccess) scheduleOnRN(finishDrag, current);
-        else drag.set(null);
+        else cancelDrag();
       });
     const tap = Gesture.Tap()
       .withTestId('board-tap')
@@ -121,11 +125,12 @@ export function useBoardGestures({
         if (isSuccess)
           scheduleOnRN(finishTap, locateTouch(viewport, zoom.get(), event), getTouchRadius());
       });
-    return Gesture.Race(pinch, pan, tap);
+    // One finger of a pinch can start a drag first, which must not block the zoom.
+    return Gesture.Race(Gesture.Simultaneous(pan, ...createZoomGestures(cancelDrag)), tap);
   }, [
     viewport,
     context,
-    pinch,
+    createZoomGestures,
     zoom,
     drag,
     touchOrigin,

@@ -1,45 +1,59 @@
-import { useCallback, useMemo, useState } from 'react';
-import { Gesture, type PinchGesture } from 'react-native-gesture-handler';
+import { useCallback, useState } from 'react';
+import { Gesture, type GestureType } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { applyPinch, NO_ZOOM, type Zoom } from '../../../domain/board/gestures/zoom';
+import { NO_ZOOM, panZoom, scaleZoom, type Zoom } from '../../../domain/board/gestures/zoom';
 import type { Size } from '../../../domain/board/pitchLayout';
 
 export type PinchZoom = {
-  readonly gesture: PinchGesture;
   readonly zoom: SharedValue<Zoom>;
-  /** The zoom at the end of the last pinch, for rendering. */
+  /** The zoom at the end of the last gesture, for rendering. */
   readonly settledZoom: Zoom;
+  /**
+   * Returns gestures to compose as simultaneous. They are new on each call, since composition
+   * modifies a gesture. onZoom is a worklet that runs on every change.
+   */
+  createGestures(onZoom: () => void): GestureType[];
   resetZoom(): void;
 };
 
 /** Two fingers zoom and pan a view of `size`. */
 export function usePinchZoom(size: Size): PinchZoom {
   const zoom = useSharedValue(NO_ZOOM);
-  const pinchStart = useSharedValue({ zoom: NO_ZOOM, focus: { x: 0, y: 0 } });
   const [settledZoom, setSettledZoom] = useState(NO_ZOOM);
-  const gesture = useMemo(
-    () =>
-      Gesture.Pinch()
+  const createGestures = useCallback(
+    (onZoom: () => void) => {
+      const settleZoom = (): void => {
+        'worklet';
+        scheduleOnRN(setSettledZoom, zoom.get());
+      };
+      const pinch = Gesture.Pinch()
         .withTestId('board-pinch')
-        .onStart(({ focalX, focalY }) => {
-          pinchStart.set({ zoom: zoom.get(), focus: { x: focalX, y: focalY } });
-        })
-        .onUpdate(({ focalX, focalY, scale, numberOfPointers }) => {
+        .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
+          onZoom();
           // The focus jumps to the remaining finger when the first one lifts.
           if (numberOfPointers < 2) return;
-          const start = pinchStart.get();
-          zoom.set(applyPinch(start.zoom, start.focus, { x: focalX, y: focalY }, scale, size));
+          zoom.set(scaleZoom(zoom.get(), { x: focalX, y: focalY }, scaleChange, size));
         })
-        .onEnd(() => {
-          scheduleOnRN(setSettledZoom, zoom.get());
-        }),
-    [zoom, pinchStart, size],
+        .onEnd(settleZoom);
+      // A pinch does not activate while the distance between the fingers stays the same.
+      const pan = Gesture.Pan()
+        .withTestId('board-zoom-pan')
+        .minPointers(2)
+        .averageTouches(true)
+        .onChange(({ changeX, changeY }) => {
+          onZoom();
+          zoom.set(panZoom(zoom.get(), { x: changeX, y: changeY }, size));
+        })
+        .onEnd(settleZoom);
+      return [pinch, pan];
+    },
+    [zoom, size],
   );
   const resetZoom = useCallback(() => {
     zoom.set(NO_ZOOM);
     setSettledZoom(NO_ZOOM);
   }, [zoom]);
-  return { gesture, zoom, settledZoom, resetZoom };
+  return { zoom, settledZoom, createGestures, resetZoom };
 }
