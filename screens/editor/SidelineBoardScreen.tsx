@@ -2,10 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { showToast } from '../../components/ui/ToastOutlet';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRunAction } from '../../hooks/useRunAction';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { selectHasEdits } from '../../state/editor/editorSession';
 import { openSidelineSession } from '../../state/editor/sidelineSession';
 import { createTactic } from '../../state/library/tacticActions';
 import { BoardEditor } from './components/BoardEditor';
@@ -18,11 +21,15 @@ export function SidelineBoardScreen({ route }: ScreenProps<'SidelineBoard'>): Re
   const store = useAppStore();
   const runAction = useRunAction();
   const [session] = useState(() => openSidelineSession(store, route.params));
-  useKeepAwake();
+  const { allowExit } = useUnsavedChangesGuard(useStore(session, selectHasEdits));
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const saveAsNew = (): Promise<boolean> =>
     runAction(() => {
+      // A second tap can arrive while the screen closes, and would save a duplicate.
+      if (!navigation.isFocused()) return;
       createTactic(store, session.getState().fields);
       showToast({ message: t('editor.sideline.saved') });
+      allowExit();
       navigation.goBack();
     });
   return (

@@ -15,7 +15,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useTactic } from '../../hooks/useTactic';
 import type { Tactic } from '../../schemas/collections';
-import { receiveFields } from '../../state/editor/editorSession';
+import { receiveFields, selectHasEdits } from '../../state/editor/editorSession';
 import { openTacticSession } from '../../state/editor/tacticSession';
 import { BoardEditor } from './components/BoardEditor';
 import { UnreadableBoardScreen } from './components/UnreadableBoardScreen';
@@ -36,7 +36,7 @@ function TacticEditor({ tactic, onCopy }: TacticEditorProps): ReactElement {
     }),
   );
   useLayoutEffect(() => receiveFields(session, tactic), [session, tactic]);
-  const hasEdits = useStore(session, ({ undoStack }) => undoStack.length > 0);
+  const hasEdits = useStore(session, selectHasEdits);
   const tacticId = tactic.id;
 
   const discardChanges = async (): Promise<void> => {

@@ -48,7 +48,7 @@ function Presenter({
   const [restFrameIndex, setRestFrameIndex] = useState(0);
   const playback = usePlayback(timeline, { restFrameIndex });
   const isMotionReduced = useReducedMotion();
-  useKeepAwake();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useDisabledBackSwipe();
   useEffect(() => sketch.set(''), [sketch, viewport?.layout.isRotated]);
 

@@ -1,4 +1,4 @@
-import { pick, pickBy } from 'es-toolkit/object';
+import { omit, pick, pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -29,7 +29,7 @@ type HistoryEntry = { readonly changes: Partial<EditableFields>; readonly frameI
 
 export type EditorState = {
   readonly fields: EditableFields;
-  /** The fields as they were opened, or as last received from another device. */
+  /** Each field as it was opened, or as last received from another device. */
   readonly initialFields: EditableFields;
   /** fields.board, parsed. */
   readonly board: Board;
@@ -154,17 +154,31 @@ export function redoEdit(session: EditorSession): void {
   replayEntry(session, 'redoStack', 'undoStack');
 }
 
-/** Shows an edit that arrived from another device. The history is cleared: an undo would erase it. */
+/**
+ * Shows an edit that arrived from another device. The fields that it changed leave the history,
+ * since an undo would erase their new values.
+ */
 export function receiveFields(session: EditorSession, tactic: EditableFields): void {
-  const { fields, frameIndex } = session.getState();
-  const receivedFields = pickEditableFields(tactic);
-  if (isEqual(receivedFields, fields)) return;
+  const { fields, initialFields, frameIndex, selection, undoStack, redoStack } = session.getState();
+  const changedNames = FIELD_NAMES.filter((name) => !isEqual(tactic[name], fields[name]));
+  if (changedNames.length === 0) return;
+  const changes = pick(tactic, changedNames);
+  const omitChangedFields = (stack: readonly HistoryEntry[]): HistoryEntry[] =>
+    stack
+      .map((entry) => ({ ...entry, changes: omit(entry.changes, changedNames) }))
+      .filter((entry) => Object.keys(entry.changes).length > 0);
+  // On a replaced board, the selected ids can belong to other objects.
+  const keptSelection = changedNames.includes('board') ? EMPTY_SELECTION : selection;
   session.setState({
-    ...deriveState(receivedFields, frameIndex, EMPTY_SELECTION),
-    initialFields: receivedFields,
-    undoStack: [],
-    redoStack: [],
+    ...deriveState({ ...fields, ...changes }, frameIndex, keptSelection),
+    initialFields: { ...initialFields, ...changes },
+    undoStack: omitChangedFields(undoStack),
+    redoStack: omitChangedFields(redoStack),
   });
+}
+
+export function selectHasEdits({ undoStack }: EditorState): boolean {
+  return undoStack.length > 0;
 }
 
 export function showFrame(session: EditorSession, frameIndex: number): void {

@@ -16,6 +16,7 @@ import { renderApp } from '../../../dev/testing/renderApp';
 import { answerDialog, enterText, pressButton, pressText } from '../../../dev/testing/userActions';
 import { parseBoard, serializeBoard } from '../../../domain/board/boardCodec';
 import { composeBoard } from '../../../domain/board/composeBoard';
+import { PITCH_WIDTH } from '../../../domain/board/pitchLayout';
 import { createTactic } from '../../../state/library/tacticActions';
 import { updateRecord } from '../../../state/records/writeRecords';
 
@@ -48,6 +49,15 @@ async function openEditor(script, { fields, seed, ...options } = {}) {
     },
   });
   return openRoute(app);
+}
+
+function receiveEdit(app, changes) {
+  return act(async () => updateRecord(app.store, 'tactics', TACTIC_ID, changes));
+}
+
+function startPinch(focus) {
+  const { x, y } = toStagePoint(focus);
+  return startGesture('board-pinch', { focalX: x, focalY: y, scale: 1, numberOfPointers: 2 });
 }
 
 async function chooseMenuAction(title) {
@@ -150,18 +160,40 @@ describe('gestures', () => {
 
   it('places an object under the finger after a pinch', async () => {
     const app = await openEditor({});
-    const origin = toStagePoint({ x: 0, y: 0 });
-    const pinch = await startGesture('board-pinch', {
-      focalX: origin.x,
-      focalY: origin.y,
-      scale: 1,
-      numberOfPointers: 2,
-    });
+    const pinch = await startPinch({ x: 0, y: 0 });
     await pinch.update({ scale: 2 });
     await pinch.finish();
     await pressButton('Cone');
     await tapPitch({ x: 0.4, y: 0.4 });
     expect(listPositions(app)).toMatchObject([CORNER]);
+  });
+
+  it('moves nothing when the first finger of a pinch lands on a player', async () => {
+    const app = await openEditor(ONE_PLAYER);
+    const drag = await startGesture('board-pan', toStagePoint(CENTER));
+    await drag.update(toStagePoint(CORNER));
+    const pinch = await startPinch(CENTER);
+    await pinch.update({ scale: 2 });
+    await pinch.finish();
+    await drag.finish();
+    expect(listPositions(app)).toMatchObject([CENTER]);
+  });
+
+  it('pans the zoomed pitch with two fingers', async () => {
+    const app = await openEditor({});
+    const pinch = await startPinch({ x: 0, y: 0 });
+    await pinch.update({ scale: 2 });
+    await pinch.finish();
+    const pan = await startGesture('board-zoom-pan', {
+      numberOfPointers: 2,
+      translationX: 0,
+      translationY: 0,
+    });
+    await pan.update({ translationX: -PITCH_WIDTH / 5 });
+    await pan.finish();
+    await pressButton('Cone');
+    await tapPitch({ x: 0.4, y: 0.4 });
+    expect(listPositions(app)).toMatchObject([{ x: 0.3, y: 0.2 }]);
   });
 
   it('moves an object through a screen-reader action', async () => {
@@ -265,6 +297,20 @@ describe('saving', () => {
     expect(app.getRouteName()).toBe('Library');
   });
 
+  it('reopens a drawn rondo offline after a relaunch', async () => {
+    const players = [CORNER, { x: 0.8, y: 0.2 }, { x: 0.8, y: 0.6 }, { x: 0.2, y: 0.6 }];
+    const app = await openEditor({}, { isOnline: false });
+    await pressButton('Home');
+    for (const player of players) await tapPitch(player);
+    await pressButton('Pass');
+    for (const index of range(3)) await dragOnPitch(players[index], players[index + 1]);
+    const expectedBoard = readBoard(app);
+    const relaunchedApp = await openRoute(await app.relaunch());
+    expect(screen.getByText(/Frame 1 of 3/)).toBeOnTheScreen();
+    // The trailing space bypasses the parser's cache, which outlives a relaunch in a test.
+    expect(parseBoard(`${readTactic(relaunchedApp).board} `)).toEqual(expectedBoard);
+  });
+
   it('restores the tactic as it was opened on Discard changes', async () => {
     const app = await openEditor(ONE_PLAYER);
     await dragOnPitch(CENTER, CORNER);
@@ -289,27 +335,6 @@ describe('saving', () => {
     expect([app.getRouteName(), listTactics(app).length]).toEqual(['Subscription', 10]);
   });
 
-  it('shows an edit that arrives from another device', async () => {
-    const app = await openEditor(ONE_PLAYER);
-    await act(async () =>
-      updateRecord(app.store, 'tactics', TACTIC_ID, {
-        board: composeText({ away: { 9: [50, 50] } }),
-      }),
-    );
-    expect(screen.getByLabelText('Away 9')).toBeOnTheScreen();
-  });
-
-  it('keeps an edit from another device on Discard changes', async () => {
-    const app = await openEditor(ONE_PLAYER);
-    await act(async () =>
-      updateRecord(app.store, 'tactics', TACTIC_ID, { notes: 'From the tablet' }),
-    );
-    await dragOnPitch(CENTER, CORNER);
-    await chooseMenuAction('Discard changes');
-    await answerDialog('Discard');
-    expect(readTactic(app).notes).toBe('From the tablet');
-  });
-
   it('shows an error for an unreadable board, and keeps its text', async () => {
     const app = await renderApp({
       seed: (store) => createTactic(store, { board: '{"v":2' }, TACTIC_ID),
@@ -318,6 +343,61 @@ describe('saving', () => {
     expect(screen.getByText('This board can’t be opened')).toBeOnTheScreen();
     await pressButton('Close');
     expect(readTactic(app).board).toBe('{"v":2');
+  });
+});
+
+describe('an edit from another device', () => {
+  const RECEIVED_BOARD = composeText({ away: { 9: [50, 50] } });
+
+  it('appears on the pitch', async () => {
+    const app = await openEditor(ONE_PLAYER);
+    await receiveEdit(app, { board: RECEIVED_BOARD });
+    expect(screen.getByLabelText('Away 9')).toBeOnTheScreen();
+  });
+
+  it('cannot be erased by Undo', async () => {
+    const app = await openEditor(ONE_PLAYER);
+    await dragOnPitch(CENTER, CORNER);
+    await receiveEdit(app, { board: RECEIVED_BOARD });
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+  });
+
+  it('leaves the edits of other fields undoable', async () => {
+    const app = await openEditor(ONE_PLAYER);
+    await dragOnPitch(CENTER, CORNER);
+    await receiveEdit(app, { name: 'Renamed' });
+    await pressButton('Undo');
+    expect(readTactic(app)).toMatchObject({ name: 'Renamed', board: composeText(ONE_PLAYER) });
+  });
+
+  it('is all that remains after Discard changes', async () => {
+    const app = await openEditor(ONE_PLAYER);
+    await dragOnPitch(CENTER, CORNER);
+    await receiveEdit(app, { notes: 'From the tablet' });
+    await chooseMenuAction('Discard changes');
+    await answerDialog('Discard');
+    expect(readTactic(app)).toMatchObject({
+      notes: 'From the tablet',
+      board: composeText(ONE_PLAYER),
+    });
+  });
+
+  it('survives a details form that was open when it arrived', async () => {
+    const app = await openEditor(ONE_PLAYER);
+    await pressButton(/Edit name and details/);
+    await enterText('Name', 'High press');
+    await receiveEdit(app, { notes: 'From the tablet' });
+    await pressButton('Done');
+    expect(readTactic(app)).toMatchObject({ name: 'High press', notes: 'From the tablet' });
+  });
+
+  it('closes the sheet of an object on the replaced board', async () => {
+    const app = await openEditor(ONE_PLAYER);
+    await tapPitch(CENTER);
+    await pressButton('Label');
+    await receiveEdit(app, { board: RECEIVED_BOARD });
+    await tapPitch(CENTER);
+    expect(screen.queryByLabelText('Name or role')).toBeNull();
   });
 });
 
@@ -364,11 +444,29 @@ describe('sideline board', () => {
   const openSideline = async () =>
     openRoute(await renderApp({ seed: seedTeams }), 'SidelineBoard', lineup);
 
-  it('changes nothing in the library', async () => {
+  it('changes nothing in the library once its edits are discarded', async () => {
     const app = await openSideline();
     await pressButton('Add frame');
     await pressButton('Back');
+    await answerDialog('Discard');
     expect(listTactics(app)).toEqual([]);
+  });
+
+  it('closes an unchanged board without a question', async () => {
+    const app = await openSideline();
+    await pressButton('Back');
+    expect(app.getRouteName()).toBe('Library');
+  });
+
+  it('saves one tactic on a double tap', async () => {
+    const app = await openSideline();
+    await pressButton('Add frame');
+    const button = screen.getByRole('button', { name: 'Save as new' });
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    expect([app.getRouteName(), listTactics(app).length]).toEqual(['Library', 1]);
   });
 
   it('saves the players on the pitch as a new tactic', async () => {

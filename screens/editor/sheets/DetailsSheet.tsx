@@ -1,4 +1,5 @@
 import { uniqBy } from 'es-toolkit/array';
+import { pickBy } from 'es-toolkit/object';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -35,6 +36,14 @@ export function DetailsSheet({ onClose }: SheetProps): ReactElement {
   const { name, type, tags, notes } = session.getState().fields;
   const form = useValidatedForm(formSchema, { name, type, notes, tags: tags.join(', ') });
   const { control } = form;
+  const { dirtyFields } = form.formState;
+  // An untouched field may have changed on another device since the sheet opened.
+  const saveDirtyFields = (values: z.infer<typeof formSchema>): void => {
+    const changes = pickBy({ ...values, tags: splitTags(values.tags) }, (_value, fieldName) =>
+      Boolean(dirtyFields[fieldName]),
+    );
+    void runAction(() => editFields(session, changes));
+  };
   const typeOptions = TACTIC_TYPES.map((value) => ({
     value,
     label: t(`common.tacticTypes.${value}`),
@@ -43,9 +52,7 @@ export function DetailsSheet({ onClose }: SheetProps): ReactElement {
     <FormSheet
       title={t('editor.menu.details')}
       form={form}
-      onSubmit={(values) =>
-        void runAction(() => editFields(session, { ...values, tags: splitTags(values.tags) }))
-      }
+      onSubmit={saveDirtyFields}
       onClose={onClose}
     >
       <FormTextField

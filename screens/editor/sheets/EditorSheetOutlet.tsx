@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '../../../components/ui/ActionSheet';
@@ -11,6 +11,12 @@ import { FrameSheet } from './FrameSheet';
 import { NewTextSheet, ObjectLabelSheet } from './LabelSheets';
 import { PitchSheet } from './PitchSheet';
 import { ObjectColorSheet, RemovalSheet } from './SelectionSheets';
+
+const SELECTION_SHEET_NAMES: readonly EditorSheet['name'][] = [
+  'objectColor',
+  'objectLabel',
+  'removal',
+];
 
 type EditorMenuProps = SheetProps & {
   readonly menuActions: readonly SheetAction[];
@@ -57,6 +63,12 @@ export function EditorSheetOutlet({
   ...menuProps
 }: EditorMenuProps & { readonly sheet: EditorSheet }): ReactElement | null {
   const { onClose } = menuProps;
+  const hasSelection = useEditorState((state) => state.selection.objectIds.length > 0);
+  // A board that arrives from another device clears the selection.
+  const hasLostSelection = !hasSelection && SELECTION_SHEET_NAMES.includes(sheet.name);
+  useEffect(() => {
+    if (hasLostSelection) onClose();
+  }, [hasLostSelection, onClose]);
   switch (sheet.name) {
     case 'menu':
       return <EditorMenu {...menuProps} />;
