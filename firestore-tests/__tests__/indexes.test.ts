@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit/array';
 
 import { MemoryClub } from '../../dev/testing/sync/MemoryClub';
 import { createSampleFields } from '../../dev/testing/sync/sampleFields';
+import { CHILD_LINKS } from '../../domain/records/childLinks';
 import { fieldOverrides, indexes } from '../../firestore.indexes.json';
 import { ROLES } from '../../schemas/account';
 import { COLLECTION_NAMES } from '../../schemas/collections';
@@ -72,6 +73,10 @@ it('exempts no queried field from indexing', async () => {
 
 it("indexes the server's queries across workspaces", () => {
   expect(listGroupIndexedFields()).toEqual(
-    expect.arrayContaining(['members.userId', ...COLLECTION_NAMES.map((c) => `${c}.deletedAt`)]),
+    expect.arrayContaining([
+      'members.userId',
+      ...COLLECTION_NAMES.map((c) => `${c}.deletedAt`),
+      ...Object.keys(CHILD_LINKS).map((c) => `${c}.purgedAt`),
+    ]),
   );
 });

@@ -33,7 +33,7 @@ export const teams = {
     action: 'Delete team',
     title: 'Delete {{name}}?',
     message:
-      'Its players, contacts, reports, schedule and statistics are deleted for everyone. This can’t be undone.',
+      'Its players, contacts, reports, schedule, sessions and statistics are deleted for everyone. This can’t be undone.',
     done: 'Team deleted',
   },
   roster: {

@@ -13,11 +13,12 @@ function compareSessions(left: Session, right: Session): number {
   return left.creationVersion.time - right.creationVersion.time;
 }
 
-/** The sessions that the user may see, in date order. */
+/** The sessions that the user may see, in date order. Those of a deleted team await the purge. */
 export const selectSessions = createSelector(
-  [(state) => state.records.sessions, selectActor],
-  (sessions, actor): readonly Session[] =>
+  [(state) => state.records.sessions, (state) => state.deletedRecords.teams, selectActor],
+  (sessions, deletedTeams, actor): readonly Session[] =>
     [...sessions.values()]
+      .filter(({ teamId }) => !deletedTeams.has(teamId ?? ''))
       .filter(
         ({ ownerId, teamId }) =>
           ownerId === actor.userId || teamId === null || canAccessTeam(actor, teamId),

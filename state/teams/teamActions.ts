@@ -5,8 +5,8 @@ import { selectActor } from '../account/accountSelectors';
 import type { AppStore } from '../AppState';
 import { createRecord, writeRecords } from '../records/writeRecords';
 
-/** Sessions are absent: they stay in their author's list, without a team. */
 const TEAM_COLLECTIONS = [
+  'sessions',
   'attendance',
   'matches',
   'events',
@@ -22,7 +22,7 @@ export function createTeam(store: AppStore, values: TeamValues): Team {
   return createRecord(store, 'teams', { ...values, teamId }, teamId);
 }
 
-/** Colleagues' reports cannot be written, so they remain and no selector returns them. */
+/** Stats and colleagues' reports and sessions are hidden by selectors until the purge removes them. */
 export function deleteTeam(store: AppStore, teamId: string): void {
   const state = store.getState();
   const actor = selectActor(state);

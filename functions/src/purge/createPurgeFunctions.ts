@@ -1,3 +1,4 @@
+import type { Firestore } from 'firebase-admin/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import type { Dependencies } from '../createDependencies';
@@ -5,8 +6,13 @@ import type { CloudFunctions } from '../shared/defineCallable';
 import { purgeSharingData } from '../sharing/sharingCleanup';
 import { purgeDeletedRecords } from './purgeDeletedRecords';
 import { purgeExpiredDocuments } from './purgeExpiredDocuments';
+import { purgeOrphanedRecords } from './purgeOrphanedRecords';
 
-const PURGE_STEPS = [purgeDeletedRecords, purgeExpiredDocuments, purgeSharingData];
+function purgeRecords(firestore: Firestore, now: number): Promise<void> {
+  return purgeDeletedRecords(firestore, now).finally(() => purgeOrphanedRecords(firestore, now));
+}
+
+const PURGE_STEPS = [purgeRecords, purgeExpiredDocuments, purgeSharingData];
 
 /** Runs every step, even when another fails. */
 export async function runDailyPurge({

@@ -1,18 +1,14 @@
-import { chunk, uniqBy } from 'es-toolkit/array';
-import {
-  FieldValue,
-  type CollectionReference,
-  type Firestore,
-  type QueryDocumentSnapshot,
-  type Transaction,
+import type {
+  CollectionReference,
+  Firestore,
+  QueryDocumentSnapshot,
+  Transaction,
 } from 'firebase-admin/firestore';
 
 import { purgeDocuments, TRASH_RETENTION_MS } from '../../../domain/records/purgeDocuments';
 import { mergeDocuments } from '../../../domain/records/recordDocuments';
 import { COLLECTION_NAMES, type CollectionName } from '../../../schemas/collections';
-import { parseRecordDocument, type RecordDocument } from '../../../schemas/recordDocument';
-
-const MAX_CONCURRENT_TRANSACTION_COUNT = 25;
+import { readRecordDocuments, visitRecords, writePurgedDocuments } from './storedDocuments';
 
 /** These records take their parent's id. A purged id cannot be written again, so they wait for it. */
 const PARENT_COLLECTIONS: Partial<Record<CollectionName, CollectionName>> = {
@@ -21,23 +17,8 @@ const PARENT_COLLECTIONS: Partial<Record<CollectionName, CollectionName>> = {
   matches: 'events',
 };
 
-type StoredDocument = { readonly snapshot: QueryDocumentSnapshot; readonly data: RecordDocument };
-
 function getUpdatedAt(snapshot: QueryDocumentSnapshot): number {
   return snapshot.get('updatedAt').toMillis();
-}
-
-/** Omits invalid documents, as devices do. */
-async function readRecordDocuments(
-  transaction: Transaction,
-  reference: CollectionReference,
-  id: string,
-): Promise<StoredDocument[]> {
-  const { docs } = await transaction.get(reference.where('id', '==', id));
-  return docs.flatMap((snapshot) => {
-    const data = parseRecordDocument(reference.id as CollectionName, snapshot.data());
-    return data ? { snapshot, data } : [];
-  });
 }
 
 async function hasLiveParent(
@@ -66,10 +47,7 @@ function purgeRecord(reference: CollectionReference, id: string, now: number): P
       now,
     );
     if (!purgedDocuments || (await hasLiveParent(transaction, reference, id))) return;
-    for (const [index, { snapshot }] of documents.entries()) {
-      const updatedAt = FieldValue.serverTimestamp();
-      transaction.set(snapshot.ref, { ...purgedDocuments[index], updatedAt });
-    }
+    writePurgedDocuments(transaction, documents, purgedDocuments);
   });
 }
 
@@ -82,14 +60,9 @@ export async function purgeDeletedRecords(firestore: Firestore, now: number): Pr
       .where('deletedAt', '!=', null)
       .select('id', 'updatedAt')
       .get();
-    const candidates = uniqBy(
+    await visitRecords(
       docs.filter((snapshot) => now - getUpdatedAt(snapshot) >= TRASH_RETENTION_MS),
-      (snapshot) => `${snapshot.ref.parent.path}/${snapshot.get('id')}`,
+      (snapshot) => purgeRecord(snapshot.ref.parent, snapshot.get('id'), now),
     );
-    for (const snapshots of chunk(candidates, MAX_CONCURRENT_TRANSACTION_COUNT)) {
-      await Promise.all(
-        snapshots.map((snapshot) => purgeRecord(snapshot.ref.parent, snapshot.get('id'), now)),
-      );
-    }
   }
 }

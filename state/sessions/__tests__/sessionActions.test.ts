@@ -3,7 +3,8 @@ import { SESSION_ID, U16_TEAM_ID } from '../../../dev/seed/seedIds';
 import { listTrainings } from '../../../dev/seed/seedTraining';
 import { createTestStore } from '../../../dev/testing/createTestStore';
 import { buildSessionList } from '../../../domain/sessions/sessionList';
-import { updateRecord } from '../../records/writeRecords';
+import { getRepository, updateRecord } from '../../records/writeRecords';
+import { deleteTeam } from '../../teams/teamActions';
 import { duplicateSession, getNewSessionValues, linkSession } from '../sessionActions';
 import { selectEventSessions, selectSessions } from '../sessionSelectors';
 
@@ -78,4 +79,13 @@ describe('the session list', () => {
   it('searches block notes regardless of case and accents', async () => {
     expect(listTitles(await createStore(), 'TÁGGERS')).toEqual(['upcoming', 'Finding space']);
   });
+});
+
+it('lists no session of a deleted team, whoever owns it', async () => {
+  const store = await createStore();
+  const record = { ...getSession(store), id: 'colleague-session', ownerId: 'coach-user' };
+  const entry = { record, isPending: false, revision: 1 };
+  getRepository(store).putEntries([{ collection: 'sessions', entry }]);
+  deleteTeam(store, U16_TEAM_ID);
+  expect(selectSessions(store.getState()).map(({ teamId }) => teamId)).not.toContain(U16_TEAM_ID);
 });
