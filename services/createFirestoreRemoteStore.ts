@@ -8,6 +8,7 @@ import {
   orderBy,
   query,
   serverTimestamp,
+  setLogLevel,
   startAfter,
   Timestamp,
   where,
@@ -93,6 +94,8 @@ async function readPage(
 
 /** `firestore` comes from firebase/firestore/lite, which has no cache or write queue of its own. */
 export function createFirestoreRemoteStore(firestore: Firestore): RemoteStore {
+  // The SDK warns of each refused request with its content. A refusal is a normal step of a merge.
+  setLogLevel('error');
   return {
     getDocument: (path) =>
       sendRequest(async () => (await getDoc(doc(firestore, path))).data() ?? null),

@@ -1,4 +1,7 @@
+import { isEqual } from 'es-toolkit/predicate';
+
 import { AppError } from '../domain/errors/AppError';
+import type { Actor } from '../domain/permissions/permissions';
 import type { RecordAddress } from '../repositories/records/recordEntry';
 import { isRemoteFailure, readAllDocuments } from '../services/remoteStore';
 import { applyDocuments, parseDocuments } from './applyDocuments';
@@ -77,6 +80,7 @@ export class SyncEngine {
     if (this.status === 'idle') this.setStatus('syncing');
     try {
       await assertSignedIn(this.context);
+      if (this.status === 'signInRequired') this.setStatus('syncing');
       await (kind === 'push' ? this.push(false) : this.pushAndPull(kind === 'full'));
       this.sizeFactor = 1;
       this.setStatus('idle');
@@ -99,17 +103,47 @@ export class SyncEngine {
     return pushRecords(this.context, { includesRefused, sizeFactor: this.sizeFactor });
   }
 
+  private pull(actor: Actor): Promise<void> {
+    return pullRecords(this.context, actor, {
+      sizeFactor: this.sizeFactor,
+      onProgress: (progress) => this.listener.onProgress(progress),
+    });
+  }
+
+  /** True on a workspace's first sync, unless pending records are to be pushed before the pull. */
+  private canPullEarly(): boolean {
+    const { repository } = this.context;
+    const { accessKey, lastSyncedAt } = repository.checkpoint.value;
+    const hasPending = Object.values(repository.countPending()).some((count) => count > 0);
+    return accessKey === null && lastSyncedAt === null && !hasPending;
+  }
+
+  /**
+   * An early pull uses the cached access and does not wait for the member document. When it fails or
+   * that access is stale, isPulled is false, and removeInaccessibleRecords drops any excess.
+   */
+  private async readAccess(isFull: boolean): Promise<{ actor: Actor; isPulled: boolean }> {
+    const { context } = this;
+    const cachedActor = getServerActor(context.getMembership());
+    const earlyPull = this.canPullEarly()
+      ? this.pull(cachedActor).then(
+          () => true,
+          () => false,
+        )
+      : false;
+    // The pull must not outlive this sync when the refresh fails.
+    const actor = await refreshMembership(context, isFull).finally(() => earlyPull);
+    return { actor, isPulled: (await earlyPull) && isEqual(actor, cachedActor) };
+  }
+
   private async pushAndPull(isFull: boolean): Promise<void> {
     const { context } = this;
-    const actor = await refreshMembership(context, isFull);
+    const { actor, isPulled } = await this.readAccess(isFull);
     const isAccessChanged = await removeInaccessibleRecords(context, actor);
     try {
       await this.push(isFull || isAccessChanged);
     } finally {
-      await pullRecords(context, actor, {
-        sizeFactor: this.sizeFactor,
-        onProgress: (progress) => this.listener.onProgress(progress),
-      });
+      if (!isPulled) await this.pull(actor);
     }
     if (isFull) await removeMovedSessions(context, actor);
     // The pull may have made conflict copies.

@@ -102,6 +102,15 @@ it('leaves the state as it is when a pull returns known documents', async () => 
   expect(admin.getState().statsByMatchId).toBe(statsByMatchId);
 });
 
+it('stops asking for a sign-in before the sync that follows it ends', async () => {
+  jest.spyOn(coach.services.auth, 'getSessionUserId').mockResolvedValueOnce(null);
+  await syncNow(coach);
+  coach.services.remoteStore.queryDocuments = () => new Promise(() => {});
+  void syncNow(coach);
+  await new Promise(setImmediate);
+  expect(coach.getState().sync.status).toBe('syncing');
+});
+
 it('skips an invalid document and pulls the rest', async () => {
   const { path, data } = club.listDocuments('players')[0]!;
   club.server.setDocument(`${path}-invalid`, { ...data, id: 'invalid', number: 'ten' });
@@ -121,6 +130,28 @@ it('lets the admin edit a tactic that the server handed over', async () => {
   updateRecord(admin, 'tactics', 'handed-over', { name: 'Mid block' });
   await syncNow(admin);
   expect(club.server.documents.get(path)?.data.name).toBe('Mid block');
+});
+
+describe('a first sync', () => {
+  it('pulls records while the member document is still on its way', async () => {
+    const tablet = await club.addDevice('coach');
+    let resolveMember;
+    const memberDelay = new Promise((resolve) => (resolveMember = resolve));
+    tablet.services.remoteStore.getDocument = (path) =>
+      memberDelay.then(() => club.server.getDocument(path));
+    const sync = syncNow(tablet);
+    await new Promise(setImmediate);
+    expect(listIds(tablet, 'players')).toEqual(['u16-player']);
+    resolveMember();
+    await sync;
+  });
+
+  it('ends with the teams that the server grants, not the cached ones', async () => {
+    const tablet = await club.addDevice('coach');
+    club.updateMember('coach', { teamIds: [U10_TEAM_ID] });
+    await syncNow(tablet);
+    expect(listIds(tablet, 'players')).toEqual(['u10-player']);
+  });
 });
 
 describe('a change of access', () => {

@@ -1,14 +1,9 @@
-import { setLogLevel } from 'firebase/firestore/lite';
-
 import type { AppStore } from '../../../state/AppState';
 import { createRecord } from '../../../state/records/writeRecords';
 import { syncNow } from '../../../state/sync/syncActions';
 import type { DeviceStandInOptions } from '../../standIns/createDeviceStandIns';
 import { createAdminStore, type EmulatorStore } from '../emulators/createEmulatorStore';
 import { createSampleFields } from './sampleFields';
-
-// The SDK warns of every refused request, which is a normal step of a merge.
-setLogLevel('error');
 
 export const TEAM_ID = 'team-1';
 export const FIELDS = createSampleFields(TEAM_ID);
