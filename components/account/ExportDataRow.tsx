@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -14,8 +14,12 @@ export function ExportDataRow(): ReactElement {
   const store = useAppStore();
   const colors = useThemeColors();
   const { runAction, isRunning } = useAsyncAction();
+  const [percent, setPercent] = useState(0);
   const runExport = async (): Promise<void> => {
-    const [missingWorkspace] = await exportUserData(store);
+    setPercent(0);
+    const [missingWorkspace] = await exportUserData(store, (fraction) =>
+      setPercent(Math.round(fraction * 100)),
+    );
     if (missingWorkspace)
       showToast({
         tone: 'error',
@@ -26,7 +30,9 @@ export function ExportDataRow(): ReactElement {
     <ListRow
       icon="download-outline"
       title={t('settings.export.title')}
-      subtitle={t('settings.export.subtitle')}
+      subtitle={
+        isRunning ? t('settings.export.progress', { percent }) : t('settings.export.subtitle')
+      }
       trailing={isRunning && <ActivityIndicator color={colors.accentText} />}
       onPress={() => runAction(runExport)}
     />

@@ -35,9 +35,6 @@ const formSchema = z.discriminatedUnion('choice', [
   commonSchema.extend({ choice: z.literal('join'), code: inviteCodeSchema }),
 ]);
 
-/** Leaves room for the rest of a personal workspace's name. */
-const MAX_OWNER_NAME_LENGTH = 50;
-
 type WorkspaceSetupFormProps = {
   readonly header: ReactNode;
   /** Shown above the form. */
@@ -68,16 +65,13 @@ export function WorkspaceSetupForm({ header, children }: WorkspaceSetupFormProps
     runAction(async () => {
       const { openWorkspace } = store.getState();
       const wasRevoked = selectMembership(store.getState())?.isRevoked;
-      const personalName = t('club.setup.personalName', {
-        name: displayName.slice(0, MAX_OWNER_NAME_LENGTH),
-      });
       if (kind === 'join') await joinWorkspace(store, { code, displayName });
       else
         await createWorkspace(store, {
           workspaceId,
           kind,
           displayName,
-          name: kind === 'club' ? name : personalName,
+          name: kind === 'club' ? name : displayName,
         });
       allowExit();
       // Any other outcome replaces the whole stack.

@@ -29,6 +29,10 @@ export function showToast(options: ToastOptions): void {
   AccessibilityInfo.announceForAccessibility(options.message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 /** The library keeps the last toast mounted off screen, where screen readers must skip it. */
 function ToastCard({
   message,
@@ -47,7 +51,7 @@ function ToastCard({
         <Touchable
           style={styles.action}
           onPress={() => {
-            Toast.hide();
+            hideToast();
             action.onPress();
           }}
         >

@@ -1,7 +1,6 @@
 import { computeAccountToken } from '../../domain/subscriptions/computeAccountToken';
 import type { Member } from '../../schemas/account';
 import { signInWithPassword } from '../../state/account/signIn';
-import { countAllPendingRecords } from '../../state/account/storedWorkspaces';
 import { createWorkspace } from '../../state/account/workspaceActions';
 import { redeemReceipt } from '../../state/subscription/subscriptionActions';
 import { syncNow } from '../../state/sync/syncActions';
@@ -41,7 +40,7 @@ export async function seedEmulators(): Promise<void> {
   ]);
   await seedClub(store);
   await syncNow(store);
-  const pendingCount = await countAllPendingRecords(store);
+  const { pendingCount } = store.getState().sync;
   if (pendingCount > 0)
     throw new Error(
       `${pendingCount} seed records did not sync: ${JSON.stringify(store.getState().sync)}`,

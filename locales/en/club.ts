@@ -6,7 +6,6 @@ export const club = {
     displayNameHint: 'Shown on your reports and to the people you work with.',
     clubName: 'Club name',
     code: 'Invite code',
-    personalName: '{{name}}’s workspace',
     personal: {
       title: 'Coach on my own',
       description: 'Your own library and teams. Parents can help score.',
@@ -84,6 +83,7 @@ export const club = {
   },
   member: {
     saved: 'Role and teams saved for {{name}}.',
+    remove: 'Remove from workspace',
     removeTitle: 'Remove {{name}}?',
     removeMessage:
       'They lose access at once. Their tactics, sessions and reports go to you, and team records stay.',
@@ -107,6 +107,7 @@ export const club = {
     title: 'You’re in. Your team comes next',
     message:
       'An admin of {{workspace}} now adds you to a team. Its schedule and matches then appear here.',
+    check: 'Check again',
   },
   errors: {
     codeFormat: 'An invite code has 8 letters and digits, like K7QM-3XWD.',

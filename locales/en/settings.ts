@@ -12,6 +12,7 @@ export const settings = {
   export: {
     title: 'Export my data',
     subtitle: 'Everything on this phone, as one JSON file',
+    progress: 'Preparing your file… {{percent}}%',
     incomplete:
       '{{workspace}} hasn’t synced to this phone yet. Open it while online, then export again.',
     fileName: 'Rondobook data',
@@ -20,6 +21,10 @@ export const settings = {
     action: 'Sign out',
     title: 'Sign out?',
     message: 'You’ll need a connection to sign in again.',
+    otherWorkspace_one:
+      '{{count}} change in {{workspace}} hasn’t synced. It stays on this phone until you sign in here and open that workspace.',
+    otherWorkspace_other:
+      '{{count}} changes in {{workspace}} haven’t synced. They stay on this phone until you sign in here and open that workspace.',
     pending_one:
       '{{count}} change hasn’t synced yet. It stays on this phone, and syncs when you sign in here again.',
     pending_other:

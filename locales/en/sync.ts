@@ -7,7 +7,7 @@ export const sync = {
     waiting: '{{count}} waiting',
     refused: '{{count}} not synced',
     failed: 'Not synced',
-    signInRequired: 'Sign in to sync',
+    signInRequired: 'Sign in',
   },
   phases: {
     synced: {
@@ -47,6 +47,11 @@ export const sync = {
   syncNow: 'Sync now',
   signIn: 'Sign in',
   waitingTitle: 'Waiting to sync',
+  otherWorkspace: {
+    message_one: '{{count}} change in {{workspace}} syncs when you open it.',
+    message_other: '{{count}} changes in {{workspace}} sync when you open it.',
+    open: 'Open',
+  },
   refused: {
     title: 'Not accepted',
     reasons: {

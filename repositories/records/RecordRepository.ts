@@ -6,6 +6,7 @@ import type { CollectionName } from '../../schemas/collections';
 import type { KeyValueStorage } from '../../services/keyValueStorage';
 import { CheckpointStore } from './CheckpointStore';
 import { MatchStatTables } from './MatchStatTables';
+import { decodePage } from './pageCodec';
 import { PageTable } from './PageTable';
 import { readValues } from './readValues';
 import {
@@ -124,6 +125,16 @@ export class RecordRepository {
     const load = this.statLoads.get(matchId) ?? this.readStats(matchId);
     this.statLoads.set(matchId, load);
     return load;
+  }
+
+  /** Returns the stats of matchId without keeping them in memory or changing the snapshot. */
+  async readStatEntries(matchId: string): Promise<RecordEntry[]> {
+    if (this.statLoads.has(matchId)) {
+      await this.loadStats(matchId);
+      return this.statTables.getTable(matchId).list();
+    }
+    const pages = await readValues(this.options.storage, this.storedStatKeys[matchId] ?? []);
+    return pages.flatMap(([, text]) => decodePage(text ?? '') ?? []);
   }
 
   /** Resolves once every earlier change is stored. After a failure, a later call retries. */

@@ -16,6 +16,7 @@ import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { accountEmailSchema } from '../../schemas/account';
 import { inviteMember } from '../../state/account/memberActions';
+import { selectTeams } from '../../state/teams/teamSelectors';
 import { AccessFields, type Access } from './components/AccessFields';
 
 const INVITED_ROLES = ['coach', 'scorer'] as const;
@@ -27,7 +28,10 @@ export function InviteMemberScreen(): ReactElement {
   const navigation = useNavigation();
   const { runAction, isRunning } = useAsyncAction();
   const { control, handleSubmit, formState } = useValidatedForm(formSchema, { email: '' });
-  const [access, setAccess] = useState<Access<'coach' | 'scorer'>>({ role: 'coach', teamIds: [] });
+  const [access, setAccess] = useState<Access<'coach' | 'scorer'>>(() => {
+    const teamIds = selectTeams(store.getState()).map(({ id }) => id);
+    return { role: 'coach', teamIds: teamIds.length === 1 ? teamIds : [] };
+  });
   const { allowExit } = useUnsavedChangesGuard(formState.isDirty);
 
   const submit = handleSubmit(({ email }) =>

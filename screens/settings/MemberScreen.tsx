@@ -58,21 +58,7 @@ function MemberEditor({ member }: { readonly member: Member }): ReactElement {
 
   return (
     <ScreenLayout
-      header={
-        <BackHeader
-          actions={
-            !isSelf && (
-              <Button
-                label={t('common.actions.remove')}
-                variant="danger"
-                isCompact
-                isLoading={removal.isRunning}
-                onPress={() => void confirmRemoval()}
-              />
-            )
-          }
-        />
-      }
+      header={<BackHeader />}
       footer={
         <Button
           label={t('common.actions.save')}
@@ -87,6 +73,14 @@ function MemberEditor({ member }: { readonly member: Member }): ReactElement {
         <AppText color="textSecondary">{member.email}</AppText>
       </View>
       <AccessFields roles={ROLES} value={access} onChange={setAccess} />
+      {!isSelf && (
+        <Button
+          label={t('club.member.remove')}
+          variant="danger"
+          isLoading={removal.isRunning}
+          onPress={() => void confirmRemoval()}
+        />
+      )}
     </ScreenLayout>
   );
 }

@@ -28,6 +28,9 @@ import { NameSheet } from './components/NameSheet';
 import { PendingInvites } from './components/PendingInvites';
 import { useServerValue } from './hooks/useServerValue';
 
+/** An admin often waits here while people join. */
+const REFRESH_INTERVAL_MS = 10_000;
+
 export function MembersScreen(): ReactElement {
   const { t } = useTranslation();
   const store = useAppStore();
@@ -37,7 +40,7 @@ export function MembersScreen(): ReactElement {
   const isOnline = useAppState((state) => state.isOnline);
   const refreshControl = useSyncRefresh();
   const [isRenaming, setIsRenaming] = useState(false);
-  useServerValue(refreshMemberships);
+  useServerValue(refreshMemberships, REFRESH_INTERVAL_MS);
   if (!membership) return <MissingRecordScreen />;
 
   const { workspace, member, colleagues } = membership;
@@ -96,7 +99,12 @@ export function MembersScreen(): ReactElement {
         }
         ListFooterComponent={
           <View style={styles.footer}>
-            {isAdmin ? <PendingInvites /> : <Notice message={t('club.members.readOnly')} />}
+            {/* The key reloads the invites when someone has used one. */}
+            {isAdmin ? (
+              <PendingInvites key={members.length} />
+            ) : (
+              <Notice message={t('club.members.readOnly')} />
+            )}
             {!isLastAdmin && <LeaveWorkspaceButton membership={membership} />}
             {isLastAdmin && colleagues.length > 0 && (
               <AppText variant="secondary">{t('club.members.lastAdmin')}</AppText>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExportDataRow } from '../../components/account/ExportDataRow';
+import { UnsyncedWorkspaceNotices } from '../../components/account/UnsyncedWorkspaceNotices';
 import { describeMembership } from '../../components/account/WorkspaceList';
 import { Badge } from '../../components/ui/Badge';
 import { RowGroup } from '../../components/ui/Card';
@@ -39,6 +40,7 @@ export function SettingsScreen(): ReactElement | null {
       refreshControl={refreshControl}
     >
       <ProfileCard user={user} />
+      <UnsyncedWorkspaceNotices />
       <RowGroup>
         <ListRow
           icon="people-outline"

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { UnsyncedWorkspaceNotices } from '../../components/account/UnsyncedWorkspaceNotices';
 import { Button } from '../../components/ui/Button';
 import { CardSegment } from '../../components/ui/Card';
 import { useConfirm } from '../../components/ui/ConfirmDialog';
@@ -82,6 +83,7 @@ export function SyncStatusScreen(): ReactElement {
           <View style={styles.header}>
             <PageTitle label={workspaceName} title={t('sync.title')} />
             <StatusCard />
+            <UnsyncedWorkspaceNotices />
             <WaitingSection />
             {refusedChanges.length > 0 && (
               <Section title={t('sync.refused.title')} trailing={discardAllButton} />

@@ -2,8 +2,11 @@ import { sum } from 'es-toolkit/math';
 
 import { RecordRepository } from '../../repositories/records/RecordRepository';
 import { getWorkspacePrefix } from '../../repositories/storageKeys';
+import type { Workspace } from '../../schemas/account';
 import type { AppStore } from '../AppState';
 import { requireAccount } from './requireAccount';
+
+export type UnsyncedWorkspace = Workspace & { readonly pendingCount: number };
 
 /** Returns the records of any of the user's workspaces, for reading. */
 export async function readRepository(
@@ -22,10 +25,16 @@ export async function countPendingRecords(store: AppStore, workspaceId: string):
   return sum(Object.values(repository.countPending()));
 }
 
-/** Counts the unsynced records of every workspace, open or not. */
-export async function countAllPendingRecords(store: AppStore): Promise<number> {
-  const { memberships } = requireAccount(store);
-  return sum(
-    await Promise.all(memberships.map(({ workspace }) => countPendingRecords(store, workspace.id))),
+/** Lists the closed workspaces whose pending records would sync if the user opened them. */
+export async function listUnsyncedWorkspaces(store: AppStore): Promise<UnsyncedWorkspace[]> {
+  const { memberships, activeWorkspaceId } = requireAccount(store);
+  const workspaces = await Promise.all(
+    memberships
+      .filter(({ workspace, isRevoked }) => workspace.id !== activeWorkspaceId && !isRevoked)
+      .map(async ({ workspace }) => ({
+        ...workspace,
+        pendingCount: await countPendingRecords(store, workspace.id),
+      })),
   );
+  return workspaces.filter(({ pendingCount }) => pendingCount > 0);
 }

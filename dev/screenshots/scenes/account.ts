@@ -4,6 +4,7 @@ import type { Membership } from '../../../schemas/account';
 import { selectMembership } from '../../../state/account/accountSelectors';
 import { saveMembership, updateAccount } from '../../../state/account/applyAccount';
 import { signUp } from '../../../state/account/signIn';
+import { switchWorkspace } from '../../../state/account/workspaceActions';
 import { SAMPLE_MEMBERS } from '../../seed/sampleAccounts';
 import { seedTeams } from '../../seed/seedTeams';
 import { SAMPLE_PASSWORD } from '../../standIns/createFakeAuth';
@@ -49,7 +50,7 @@ function addPersonalWorkspace(store: TestStore): Promise<void> {
       workspace: {
         ...club.workspace,
         id: 'personal',
-        name: `${account.user.displayName}’s workspace`,
+        name: account.user.displayName,
         kind: 'personal',
       },
       member: { ...club.member, workspaceId: 'personal', role: 'admin' },
@@ -57,6 +58,11 @@ function addPersonalWorkspace(store: TestStore): Promise<void> {
     };
     return { ...account, memberships: [club, personal] };
   });
+}
+
+async function leaveClubUnsynced(store: TestStore): Promise<void> {
+  await addPersonalWorkspace(store);
+  await switchWorkspace(store, 'personal');
 }
 
 function scriptInvites(store: TestStore, newcomerName = 'Helen Brandt'): Promise<void> {
@@ -142,6 +148,19 @@ export const accountScenes: readonly Scene[] = [
   {
     name: 'settings-sign-out',
     store: { ...CLUB, isOnline: false },
+    routes: [SETTINGS],
+    interact: (page) => pressButton(page, 'Sign out'),
+  },
+  {
+    name: 'settings-other-workspace',
+    store: { ...CLUB, isOnline: false },
+    prepare: leaveClubUnsynced,
+    routes: [SETTINGS],
+  },
+  {
+    name: 'settings-other-workspace-sign-out',
+    store: { ...CLUB, isOnline: false },
+    prepare: leaveClubUnsynced,
     routes: [SETTINGS],
     interact: (page) => pressButton(page, 'Sign out'),
   },

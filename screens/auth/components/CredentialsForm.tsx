@@ -9,7 +9,7 @@ import { Button } from '../../../components/ui/Button';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { Icon } from '../../../components/ui/Icon';
 import { Notice } from '../../../components/ui/Notice';
-import { showToast } from '../../../components/ui/ToastOutlet';
+import { hideToast, showToast } from '../../../components/ui/ToastOutlet';
 import { MIN_PASSWORD_LENGTH } from '../../../constants/account';
 import { SPACING } from '../../../constants/theme';
 import { useAppState, useAppStore } from '../../../hooks/useAppStore';
@@ -56,6 +56,7 @@ export function CredentialsForm({
 
   const submit = form.handleSubmit((credentials) =>
     submission.runAction(async () => {
+      hideToast();
       await (isSignUp ? signUp : signInWithPassword)(store, credentials);
       onSignedIn?.();
     }),

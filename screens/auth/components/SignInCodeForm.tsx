@@ -9,7 +9,7 @@ import { Button } from '../../../components/ui/Button';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { BackHeader, PageTitle } from '../../../components/ui/ScreenHeader';
 import { ScreenLayout } from '../../../components/ui/ScreenLayout';
-import { showToast } from '../../../components/ui/ToastOutlet';
+import { hideToast, showToast } from '../../../components/ui/ToastOutlet';
 import { SIGN_IN_CODE_VALIDITY_MINUTES } from '../../../constants/account';
 import { FONT_FAMILIES } from '../../../constants/theme';
 import { useAppStore } from '../../../hooks/useAppStore';
@@ -44,6 +44,7 @@ export function SignInCodeForm({ email, linkCode, onClose }: SignInCodeFormProps
 
   const submit = handleSubmit(({ code }) =>
     submission.runAction(async () => {
+      hideToast();
       const isReauthentication = store.getState().account !== null;
       const { wasPasswordRemoved } = await signInWithCode(store, { email, code });
       if (wasPasswordRemoved) showToast({ tone: 'info', message: t('auth.code.passwordRemoved') });

@@ -12,13 +12,59 @@ import {
   pressText,
 } from '../../../dev/testing/userActions';
 import { AppError } from '../../../domain/errors/AppError';
+import { saveAccount } from '../../../state/account/applyAccount';
 import { createRecord } from '../../../state/records/writeRecords';
+import { deleteTeam } from '../../../state/teams/teamActions';
 
 const [CLUB] = createSampleAccount('admin').memberships;
 
 function toggleTeam(name, value) {
   return act(async () => fireEvent(screen.getByLabelText(name), 'valueChange', value));
 }
+
+afterEach(() => jest.useRealTimers());
+
+describe('unsynced work in a closed workspace', () => {
+  async function openSettingsOfOtherWorkspace() {
+    const app = await renderApp({
+      seed: (store) =>
+        createRecord(store, 'folders', { name: 'Pressing', parentId: null, sortIndex: 0 }),
+    });
+    const other = {
+      ...CLUB,
+      workspace: { ...CLUB.workspace, id: 'other', name: 'County squad' },
+      member: { ...CLUB.member, workspaceId: 'other' },
+    };
+    const { user } = app.store.getState().account;
+    await act(() =>
+      saveAccount(app.store, { user, memberships: [CLUB, other], activeWorkspaceId: 'other' }),
+    );
+    await openTab('Settings');
+    return app;
+  }
+
+  it('is named in Settings', async () => {
+    await openSettingsOfOtherWorkspace();
+
+    expect(await screen.findByText(/^1 change in Riverside FC syncs/)).toBeOnTheScreen();
+  });
+
+  it('is opened from Settings', async () => {
+    const app = await openSettingsOfOtherWorkspace();
+
+    await pressButton('Open');
+
+    expect(app.store.getState().openWorkspace.workspaceId).toBe(WORKSPACE_ID);
+  });
+
+  it('is named at sign-out', async () => {
+    await openSettingsOfOtherWorkspace();
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/^1 change in Riverside FC hasn’t synced/)).toBeOnTheScreen();
+  });
+});
 
 describe('Settings', () => {
   it('says how many changes a sign-out leaves unsynced', async () => {
@@ -167,6 +213,34 @@ describe('Members', () => {
     expect(await screen.findByText('Scorer · code R4TB-9HNE')).toBeOnTheScreen();
   });
 
+  it('invites to the only team by default', async () => {
+    const { app, handlers } = await renderMembers();
+    handlers.inviteMember = jest.fn(() => ({}));
+    await act(async () => deleteTeam(app.store, U10_TEAM_ID));
+    await pressButton('Invite a coach or scorer');
+    await enterText('E-mail', 'helen@rondobook.test');
+
+    await pressButton('Send invite');
+
+    expect(handlers.inviteMember).toHaveBeenCalledWith(
+      expect.objectContaining({ teamIds: [U16_TEAM_ID] }),
+    );
+  });
+
+  it('shows a member who joins while the list is open', async () => {
+    jest.useFakeTimers({
+      advanceTimers: true,
+      doNotFake: ['queueMicrotask', 'setImmediate', 'nextTick'],
+    });
+    const { handlers } = await renderMembers();
+    const newcomer = { ...SAMPLE_MEMBERS.scorer, userId: 'newcomer', displayName: 'Helen Brandt' };
+    handlers.listMemberships = () => ({ memberships: [{ ...CLUB, colleagues: [newcomer] }] });
+
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+    expect(screen.getByText('Helen Brandt')).toBeOnTheScreen();
+  });
+
   it('sends only the team changes that the admin made', async () => {
     const { handlers } = await renderMembers();
     handlers.updateMember = jest.fn(() => CLUB);
@@ -190,7 +264,7 @@ describe('Members', () => {
     handlers.removeMember = () => ({});
     await pressText('Tom Okafor');
 
-    await pressButton('Remove');
+    await pressButton('Remove from workspace');
     await answerDialog('Remove');
 
     expect(app.getRouteName()).toBe('Members');

@@ -6,7 +6,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useAsyncAction } from '../../../hooks/useRunAction';
 import { signOut } from '../../../state/account/accountActions';
-import { countAllPendingRecords } from '../../../state/account/storedWorkspaces';
+import { listUnsyncedWorkspaces } from '../../../state/account/storedWorkspaces';
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
@@ -14,10 +14,16 @@ export function SignOutRow(): ReactElement {
   const confirm = useConfirm();
   const { runAction } = useAsyncAction();
   const confirmSignOut = async (): Promise<void> => {
-    const count = await countAllPendingRecords(store);
+    const count = store.getState().sync.pendingCount;
+    const warnings = [
+      ...(count > 0 ? [t('settings.signOut.pending', { count })] : []),
+      ...(await listUnsyncedWorkspaces(store)).map(({ name, pendingCount }) =>
+        t('settings.signOut.otherWorkspace', { workspace: name, count: pendingCount }),
+      ),
+    ];
     const isConfirmed = await confirm({
       title: t('settings.signOut.title'),
-      message: count > 0 ? t('settings.signOut.pending', { count }) : t('settings.signOut.message'),
+      message: warnings.length > 0 ? warnings.join('\n\n') : t('settings.signOut.message'),
       confirmLabel: t('settings.signOut.action'),
     });
     if (isConfirmed) await signOut(store);

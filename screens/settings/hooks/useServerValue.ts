@@ -11,9 +11,13 @@ export type ServerValue<Value> = {
   readonly reload: () => Promise<void>;
 };
 
-/** Calls fetchValue, which must be stable, whenever the screen gains focus or the device reconnects. */
+/**
+ * Calls fetchValue, which must be stable, whenever the screen gains focus or the device reconnects,
+ * and every intervalMs while it keeps the focus.
+ */
 export function useServerValue<Value>(
   fetchValue: (store: AppStore) => Promise<Value>,
+  intervalMs?: number,
 ): ServerValue<Value> {
   const store = useAppStore();
   const isOnline = useAppState((state) => state.isOnline);
@@ -34,8 +38,11 @@ export function useServerValue<Value>(
 
   useFocusEffect(
     useCallback(() => {
-      if (isOnline) void reload();
-    }, [isOnline, reload]),
+      if (!isOnline) return;
+      void reload();
+      const timer = intervalMs === undefined ? undefined : setInterval(reload, intervalMs);
+      return () => clearInterval(timer);
+    }, [intervalMs, isOnline, reload]),
   );
   return { value, hasFailed, reload };
 }
