@@ -10,9 +10,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectivityBanner } from '../components/status/ConnectivityBanner';
 import { SyncBanner } from '../components/status/SyncBanner';
 import { Icon } from '../components/ui/Icon';
-import { TYPOGRAPHY } from '../constants/theme';
+import { MIN_TOUCH_SIZE, TYPOGRAPHY } from '../constants/theme';
 import { isStaff } from '../domain/permissions/permissions';
 import { useAppState } from '../hooks/useAppStore';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useThemeColors } from '../hooks/useTheme';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
@@ -46,6 +47,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
+  const isShortWindow = useIsShortWindow();
   const insets = useSafeAreaInsets();
   const hasStaffTabs = useAppState((state) => isStaff(selectActor(state)));
   return (
@@ -58,9 +60,13 @@ export function TabNavigator(): ReactElement {
         tabBarButtonTestID: `tab-${name}`,
         tabBarActiveTintColor: colors.accentText,
         tabBarInactiveTintColor: colors.textSecondary,
-        tabBarLabelPosition: 'below-icon',
+        tabBarLabelPosition: isShortWindow ? 'beside-icon' : 'below-icon',
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: { ...TYPOGRAPHY.caption, fontWeight: 'normal' },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+        tabBarStyle: {
+          height: (isShortWindow ? MIN_TOUCH_SIZE : TAB_BAR_HEIGHT) + insets.bottom,
+          paddingTop: 2,
+        },
         tabBarIcon: ({ focused }) => (
           <Icon
             name={focused ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}

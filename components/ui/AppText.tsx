@@ -11,7 +11,8 @@ export type AppTextProps = TextProps & {
 };
 
 const SECONDARY_VARIANTS: readonly TextVariant[] = ['secondary', 'label', 'caption'];
-const DISPLAY_VARIANTS: readonly TextVariant[] = ['title', 'number', 'numberLarge'];
+/** Text that is large already grows less, so that its words do not break. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.1, number: 1.3, numberLarge: 1 };
 
 export function AppText({
   variant = 'body',
@@ -26,7 +27,7 @@ export function AppText({
   return (
     <Text
       accessibilityRole={variant === 'title' || variant === 'section' ? 'header' : undefined}
-      maxFontSizeMultiplier={DISPLAY_VARIANTS.includes(variant) ? 1.3 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[colorName] },

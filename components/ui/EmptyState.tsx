@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { PITCH_COLORS, SPACING } from '../../constants/theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useThemeColors } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -54,9 +55,10 @@ type EmptyStateProps = {
 
 /** Fills the free space for an empty, no-results or error state. */
 export function EmptyState({ title, message, action, children }: EmptyStateProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.container}>
-      <PitchIllustration />
+      {!isShortWindow && <PitchIllustration />}
       <View style={styles.text}>
         <AppText variant="section" isCentered>
           {title}

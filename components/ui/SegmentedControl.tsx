@@ -32,7 +32,7 @@ export function SegmentedControl<Value>({
               variant="bodyStrong"
               color={isSelected ? 'textPrimary' : 'textSecondary'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              adjustsFontSizeToFit maxFontSizeMultiplier={1.3}
               style={styles.label}
             >
               {option.label}
@@ -59,6 +59,6 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.button - TRACK_PADDING,
   },
-  selected: { backgroundColor: colors.surface },
+  selected: { backgroundColor: colors.surfaceRaised },
   label: { fontSize: 14, maxWidth: '100%' },
 }));

@@ -7,6 +7,7 @@ const TEXT_ON_BACKGROUND = [
       (text) => [text, background],
     ),
   ),
+  ['textPrimary', 'surfaceRaised'],
   ['onPrimary', 'primary'],
   ['accentText', 'primaryContainer'],
   ['onInverseSurface', 'inverseSurface'],

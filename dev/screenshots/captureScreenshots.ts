@@ -1,5 +1,6 @@
 /**
- * Usage: npm run screenshots -- [name prefix…] [--size phone,small,tablet,landscape] [--theme light,dark] [--skip-build]
+ * Usage: npm run screenshots -- [name prefix…] [--size phone,small,tablet,landscape] [--theme light,dark]
+ *   [--large-text] [--skip-build]
  */
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
@@ -25,17 +26,40 @@ const SETTLE_DELAY_MS = 500;
 const APP_DIRECTORY = path.join(__dirname, 'app');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 
-type Variant = { readonly size: keyof typeof DEVICES; readonly theme: 'light' | 'dark' };
+type Variant = {
+  readonly size: keyof typeof DEVICES;
+  readonly theme: 'light' | 'dark';
+  readonly hasLargeText: boolean;
+};
+
+/** Runs in the browser, which has no system text size. It ignores each text's own scale limit. */
+function enlargeText(): void {
+  const TEXT_SCALE = 1.3;
+  const sizes = [...document.querySelectorAll<HTMLElement>('[dir=auto]')]
+    .map((element) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontFamily, fontSize, lineHeight };
+    })
+    .filter(({ fontFamily }) => !fontFamily.includes('ionicons'));
+  for (const { element, fontSize, lineHeight } of sizes) {
+    element.style.fontSize = `${parseFloat(fontSize) * TEXT_SCALE}px`;
+    element.style.lineHeight = `${parseFloat(lineHeight) * TEXT_SCALE}px`;
+  }
+}
 
 async function captureScene(
   browser: Browser,
   origin: string,
   scene: Scene,
-  { size, theme }: Variant,
+  { size, theme, hasLargeText }: Variant,
 ): Promise<void> {
   const { viewport, insets } = DEVICES[size];
   const page = await browser.newPage({ viewport, colorScheme: theme, deviceScaleFactor: 2 });
-  const filePath = path.join(OUTPUT_DIRECTORY, `${size}-${theme}`, `${scene.name}.png`);
+  const filePath = path.join(
+    OUTPUT_DIRECTORY,
+    `${size}-${theme}${hasLargeText ? '-large-text' : ''}`,
+    `${scene.name}.png`,
+  );
   const reportFailure = (error: unknown): void => {
     console.error(`${scene.name}: ${String(error)}`);
     process.exitCode = 1;
@@ -55,7 +79,8 @@ async function captureScene(
     await page.addStyleTag({ content: '*:focus { outline: none } #root { overflow: clip }' });
     await page.waitForTimeout(SETTLE_DELAY_MS);
     await scene.interact?.(page);
-    if (scene.interact) await page.waitForTimeout(SETTLE_DELAY_MS);
+    if (hasLargeText) await page.evaluate(enlargeText);
+    if (scene.interact || hasLargeText) await page.waitForTimeout(SETTLE_DELAY_MS);
   } catch (error) {
     reportFailure(error);
   }
@@ -70,6 +95,7 @@ async function captureScreenshots(): Promise<void> {
     options: {
       size: { type: 'string', default: 'phone' },
       theme: { type: 'string', default: 'light' },
+      'large-text': { type: 'boolean', default: false },
       'skip-build': { type: 'boolean' },
     },
   });
@@ -99,7 +125,9 @@ async function captureScreenshots(): Promise<void> {
   await once(server, 'listening');
   const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   const browser = await launchChromium();
-  for (const variant of sizes.flatMap((size) => themes.map((theme) => ({ size, theme })))) {
+  for (const variant of sizes.flatMap((size) =>
+    themes.map((theme) => ({ size, theme, hasLargeText: values['large-text'] })),
+  )) {
     for (const scene of scenes) await captureScene(browser, origin, scene, variant);
   }
   await browser.close();

@@ -37,7 +37,7 @@ export function ScoreCard({
       color="onScoreboard"
       isCentered
       numberOfLines={3}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={1.1}
       style={styles.side}
     >
       {name}
