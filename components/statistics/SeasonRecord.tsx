@@ -64,7 +64,12 @@ export function SeasonRecord({
     <Card>
       <FigureGrid figures={listRecordFigures(statistics, t)} />
       <View style={styles.form}>
-        <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.formLabel}>
+        <AppText
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+          style={styles.formLabel}
+        >
           {t('statistics.form')}
         </AppText>
         {statistics.results.slice(-FORM_MATCH_COUNT).map((result) => (

@@ -12,7 +12,11 @@ export type AppTextProps = TextProps & {
 
 const SECONDARY_VARIANTS: readonly TextVariant[] = ['secondary', 'label', 'caption'];
 /** Text that is large already grows less, so that its words do not break. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.1, number: 1.3, numberLarge: 1 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  title: 1.1,
+  number: 1.3,
+  numberLarge: 1,
+};
 
 export function AppText({
   variant = 'body',

@@ -32,7 +32,8 @@ export function SegmentedControl<Value>({
               variant="bodyStrong"
               color={isSelected ? 'textPrimary' : 'textSecondary'}
               numberOfLines={1}
-              adjustsFontSizeToFit maxFontSizeMultiplier={1.3}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
               style={styles.label}
             >
               {option.label}
