@@ -12,6 +12,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { DEVELOPMENT_PORTS, LOOPBACK_HOST } from '../emulators/emulatorSettings';
+import { restoreSessions } from '../emulators/restoreSessions';
 import { runWithEmulators } from '../emulators/runWithEmulators';
 import { runScript, SetupError } from '../emulators/SetupError';
 import { SAMPLE_MEMBERS } from '../seed/sampleAccounts';
@@ -79,7 +80,9 @@ async function startDevelopment(): Promise<void> {
   let isSeeded = existsSync(path.join(DATA_DIRECTORY, 'firebase-export-metadata.json'));
 
   const runApp = async (): Promise<void> => {
-    if (!isSeeded) {
+    if (isSeeded) {
+      await restoreSessions(DATA_DIRECTORY, DEVELOPMENT_PORTS);
+    } else {
       console.log('Creating the sample club…');
       await seedEmulators();
       isSeeded = true;
