@@ -3,7 +3,13 @@ import { delay } from 'es-toolkit/promise';
 import type { RecordEntry } from '../../repositories/records/recordEntry';
 
 /** Reading and serializing this many characters takes less than a frame. */
-const MAX_SLICE_LENGTH = 150_000;
+const MAX_SLICE_LENGTH = 300_000;
+/** JSON.stringify omits undefined values, which is faster than copying the other fields. */
+const OMITTED_FIELDS = {
+  creationVersion: undefined,
+  fieldVersions: undefined,
+  seenVersions: undefined,
+};
 
 /** Converts records to JSON in slices, between which the event loop handles input and rendering. */
 export class RecordSerializer {
@@ -20,8 +26,7 @@ export class RecordSerializer {
   async serializeRecords(entries: readonly RecordEntry[]): Promise<string[]> {
     const lines: string[] = [];
     for (const { record } of entries) {
-      const { creationVersion, fieldVersions, seenVersions, ...fields } = record;
-      const line = `\n${JSON.stringify(fields)}`;
+      const line = `\n${JSON.stringify({ ...record, ...OMITTED_FIELDS })}`;
       lines.push(line);
       this.sliceLength += line.length;
       if (this.sliceLength >= MAX_SLICE_LENGTH) await this.endSlice();

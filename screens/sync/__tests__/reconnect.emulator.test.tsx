@@ -20,7 +20,7 @@ it('acceptance check 4: a session and a player made in airplane mode reach a sec
   await app.navigate('PlayerForm', { teamId: TEAM_ID });
   await enterText('Last name', 'Okafor');
   await pressButton('Save');
-  await syncInOrder(tablet);
+  await act(() => syncInOrder(tablet));
   expect(tablet.getState().records.sessions.size).toBe(0);
 
   act(() => phone.services.connectivity.set(true));
@@ -31,7 +31,7 @@ it('acceptance check 4: a session and a player made in airplane mode reach a sec
     },
     { timeout: 60_000 },
   );
-  await syncInOrder(tablet);
+  await act(() => syncInOrder(tablet));
 
   const { sessions, players } = tablet.getState().records;
   expect([...sessions.values()]).toMatchObject([{ title: 'Playing out from the back' }]);
