@@ -1,4 +1,5 @@
 module.exports = function createBabelConfig(api) {
   api.cache(true);
-  return { presets: ['babel-preset-expo'] };
+  // Paper's plugin keeps its unused components out of the bundle.
+  return { presets: ['babel-preset-expo'], plugins: ['react-native-paper/babel'] };
 };

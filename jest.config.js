@@ -9,10 +9,12 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   'react-error-boundary',
   'immer',
+  '@noble',
 ];
 const COMMON = {
   testPathIgnorePatterns: ['/node_modules/', '\\.emulator\\.test\\.'],
   modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/dev/.cache/'],
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
 };
 
 function createScreenProject(platform) {
@@ -24,7 +26,6 @@ function createScreenProject(platform) {
     transform: {
       '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
     },
-    transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setupScreenTests.js'],
   };
 }

@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '../services/keyValueStorage';
 import { FORMAT_VERSION_KEY } from './storageKeys';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 /** Marks empty storage with the current format. Returns false when storage holds a newer format. */
 export async function claimStorageFormat(storage: KeyValueStorage): Promise<boolean> {

@@ -114,7 +114,6 @@ export type Folder = RecordOf<'folders'>;
 export type Tactic = RecordOf<'tactics'>;
 export type Team = RecordOf<'teams'>;
 export type Player = RecordOf<'players'>;
-export type PlayerDetails = RecordOf<'playerDetails'>;
 export type Contact = RecordOf<'contacts'>;
 export type PlayerReport = RecordOf<'reports'>;
 export type ScheduleEvent = RecordOf<'events'>;
