@@ -1,5 +1,5 @@
 import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { isEqual } from 'es-toolkit/predicate';
 
 import type { CollectionName, SyncedRecord } from '../../schemas/collections';
@@ -72,6 +72,9 @@ export function createConflictCopy(
     const { time, deviceId } = getFieldVersion(side, fieldName);
     return `${time}@${deviceId}`;
   });
-  const id = bytesToHex(sha256([side.id, ...versions].join(' '))).slice(0, COPY_ID_LENGTH);
+  const id = bytesToHex(sha256(utf8ToBytes([side.id, ...versions].join(' ')))).slice(
+    0,
+    COPY_ID_LENGTH,
+  );
   return { ...side, id, createdBy: userId, ownerId: userId, conflictOf: side.id } as SyncedRecord;
 }

@@ -24,8 +24,13 @@ async function startClients(handleRequest, timeoutMs) {
   connectAuthEmulator(auth, `http://127.0.0.1:${port}`, { disableWarnings: true });
   connectFunctionsEmulator(getFunctions(app), '127.0.0.1', port);
   return {
-    signIn: () => createFirebaseAuth(auth, timeoutMs).signIn({ email: 'a@rondobook.test', password: 'touchline' }),
-    callFunction: () => createCallableFunctions(getFunctions(app), timeoutMs).call('listMemberships', {}),
+    signIn: () =>
+      createFirebaseAuth(auth, timeoutMs).signIn({
+        email: 'a@rondobook.test',
+        password: 'touchline',
+      }),
+    callFunction: () =>
+      createCallableFunctions(getFunctions(app), timeoutMs).call('listMemberships', {}),
   };
 }
 
@@ -44,8 +49,13 @@ describe.each(['signIn', 'callFunction'])('%s', (method) => {
 
   it('reports a server fault as unexpected', async () => {
     const body = JSON.stringify({ error: { status: 'INTERNAL', message: 'INTERNAL' } });
-    const clients = await startClients((_request, response) => response.writeHead(500).end(body), LONG_TIMEOUT_MS);
+    const clients = await startClients(
+      (_request, response) => response.writeHead(500).end(body),
+      LONG_TIMEOUT_MS,
+    );
 
-    await expect(clients[method]()).rejects.toMatchObject({ messageKey: 'common.errors.unexpected' });
+    await expect(clients[method]()).rejects.toMatchObject({
+      messageKey: 'common.errors.unexpected',
+    });
   });
 });

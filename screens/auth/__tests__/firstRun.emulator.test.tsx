@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createEmulatorStore, generateCredentials } from '../../../dev/testing/emulators/createEmulatorStore';
+import {
+  createEmulatorStore,
+  generateCredentials,
+} from '../../../dev/testing/emulators/createEmulatorStore';
 import { readMail } from '../../../dev/testing/emulators/mailInbox';
 import { renderStore } from '../../../dev/testing/renderApp';
 import { enterText, pressButton } from '../../../dev/testing/userActions';

@@ -1,7 +1,17 @@
 import { getAdminAuth, getAdminFirestore } from '../../../../dev/testing/emulators/adminServices';
-import { createAdminStore, createEmulatorStore, generateCredentials, getIdentity } from '../../../../dev/testing/emulators/createEmulatorStore';
+import {
+  createAdminStore,
+  createEmulatorStore,
+  generateCredentials,
+  getIdentity,
+} from '../../../../dev/testing/emulators/createEmulatorStore';
 import { readMail, runWithoutSmtp } from '../../../../dev/testing/emulators/mailInbox';
-import { requestSignInCode, signInWithCode, signInWithPassword, signUp } from '../../../../state/account/signIn';
+import {
+  requestSignInCode,
+  signInWithCode,
+  signInWithPassword,
+  signUp,
+} from '../../../../state/account/signIn';
 import { getSignInCodeReference } from '../signInCodes';
 
 const INVALID_CODE = { messageKey: 'auth.errors.invalidCode' };
@@ -57,7 +67,9 @@ it('stores neither the code nor the address', async () => {
 
   const snapshot = await getSignInCodeReference(getAdminFirestore(), email).get();
 
-  expect(JSON.stringify([snapshot.id, snapshot.data()])).not.toMatch(new RegExp(`"${code.replace(' ', '')}"|${email}`));
+  expect(JSON.stringify([snapshot.id, snapshot.data()])).not.toMatch(
+    new RegExp(`"${code.replace(' ', '')}"|${email}`),
+  );
 });
 
 it('refuses a reused code', async () => {
@@ -128,7 +140,9 @@ describe('the send limit', () => {
 
 describe('while SMTP is down', () => {
   it('reports that the mail was not sent', async () => {
-    await expect(runWithoutSmtp(requestCode)).rejects.toMatchObject({ messageKey: 'mail.errors.notSent' });
+    await expect(runWithoutSmtp(requestCode)).rejects.toMatchObject({
+      messageKey: 'mail.errors.notSent',
+    });
   });
 
   it('does not count failed requests against the send limit', async () => {
@@ -151,11 +165,15 @@ describe('an address that someone else registered without verifying it', () => {
   });
 
   it('loses that password', async () => {
-    await expect(signInWithPassword(await createEmulatorStore(), credentials)).rejects.toMatchObject({ messageKey: 'auth.errors.wrongCredentials' });
+    await expect(
+      signInWithPassword(await createEmulatorStore(), credentials),
+    ).rejects.toMatchObject({ messageKey: 'auth.errors.wrongCredentials' });
   });
 
   it('loses that session', async () => {
-    await expect(otherStore.services.serverFunctions.call('listMemberships', {})).rejects.toMatchObject({ messageKey: 'auth.errors.signInRequired' });
+    await expect(
+      otherStore.services.serverFunctions.call('listMemberships', {}),
+    ).rejects.toMatchObject({ messageKey: 'auth.errors.signInRequired' });
   });
 });
 
@@ -174,7 +192,9 @@ describe('the landing page', () => {
     email = `coach+${email}`;
     const code = await requestCode();
 
-    expect(await fetchLandingPage()).toContain(`href="rondobook://sign-in?email=${encodeURIComponent(email)}&amp;code=${code.replace(' ', '')}"`);
+    expect(await fetchLandingPage()).toContain(
+      `href="rondobook://sign-in?email=${encodeURIComponent(email)}&amp;code=${code.replace(' ', '')}"`,
+    );
   });
 
   it('does not spend the code', async () => {
