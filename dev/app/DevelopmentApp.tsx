@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +10,16 @@ import type { DevelopmentServices } from './createDevelopmentServices';
 import { DevelopmentPanel } from './DevelopmentPanel';
 
 const OFFLINE_KEY = 'dev/isOffline';
+const DATASET_ID_KEY = 'dev/datasetId';
+
+/** The sample accounts keep their ids, so records from discarded emulator data would sync again. */
+async function clearStaleStorage(): Promise<void> {
+  const datasetId = process.env.EXPO_PUBLIC_DATASET_ID ?? '';
+  if ((await AsyncStorage.getItem(DATASET_ID_KEY)) === datasetId) return;
+  // AsyncStorage.clear rejects on iOS while nothing is stored.
+  for (const key of await AsyncStorage.getAllKeys()) await AsyncStorage.removeItem(key);
+  await AsyncStorage.setItem(DATASET_ID_KEY, datasetId);
+}
 
 /** The switch is stored, so that a reload tries an offline launch. */
 async function restoreOfflineSwitch({
@@ -26,7 +37,11 @@ export function DevelopmentApp({
   readonly services: DevelopmentServices;
 }): ReactElement {
   const [isRunning, setIsRunning] = useState(false);
-  useEffect(() => void restoreOfflineSwitch(services).then(() => setIsRunning(true)), [services]);
+  useEffect(() => {
+    void clearStaleStorage()
+      .then(() => restoreOfflineSwitch(services))
+      .then(() => setIsRunning(true));
+  }, [services]);
 
   // The app owns its store, so a test login stops it, signs in through another store and relaunches.
   const signIn = async (email: string): Promise<void> => {

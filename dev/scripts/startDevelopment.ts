@@ -1,6 +1,7 @@
 /**
  * Usage: npm run dev -- [--localhost] [--reset]
- * --localhost listens on loopback only, which a phone cannot reach. --reset discards the emulators' data.
+ * --localhost listens on loopback only, which a phone cannot reach. --reset discards the
+ * emulators' data, and each device's copy at its next launch.
  */
 import getPort from 'get-port';
 import { spawn, type ChildProcess } from 'node:child_process';
@@ -17,6 +18,7 @@ import { runWithEmulators } from '../emulators/runWithEmulators';
 import { runScript, SetupError } from '../emulators/SetupError';
 import { SAMPLE_MEMBERS } from '../seed/sampleAccounts';
 import { SAMPLE_PASSWORD } from '../standIns/createFakeAuth';
+import { loadDatasetId } from './loadDatasetId';
 import { seedEmulators } from './seedEmulators';
 
 const EXPO_PORT = 8081;
@@ -53,7 +55,7 @@ The tab at the app's right edge opens the dev panel. Ctrl-C saves the data and s
 `);
 }
 
-function startExpo(isLocalOnly: boolean): ChildProcess {
+function startExpo(isLocalOnly: boolean, datasetId: string): ChildProcess {
   const expoArguments = [
     'start',
     PROJECT_DIRECTORY,
@@ -66,7 +68,12 @@ function startExpo(isLocalOnly: boolean): ChildProcess {
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     stdio: 'inherit',
     // Offline mode needs no Expo account.
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_PUBLIC_DATASET_ID: datasetId,
+    },
   });
 }
 
@@ -88,7 +95,7 @@ async function startDevelopment(): Promise<void> {
       isSeeded = true;
     }
     printInstructions(isLocalOnly);
-    const expo = startExpo(isLocalOnly);
+    const expo = startExpo(isLocalOnly, await loadDatasetId());
     process.once('exit', () => expo.kill());
     await once(expo, 'exit');
   };
