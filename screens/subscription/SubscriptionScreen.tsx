@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
@@ -87,15 +88,15 @@ function PlanOffer({
   const offer = offers.find((candidate) => candidate.productId === productId) ?? offers[0];
   const footer = offer && (
     <>
+      <AppText variant="secondary" isCentered>
+        {t('subscription.renewalTerms')}
+      </AppText>
       <Button
         label={t('subscription.subscribe', { price: formatOfferPrice(t, offer) })}
         isLoading={runningAction === 'purchase'}
         disabled={runningAction === 'restore'}
         onPress={() => purchase(offer.productId)}
       />
-      <AppText variant="secondary" isCentered>
-        {t('subscription.renewalTerms')}
-      </AppText>
     </>
   );
   return (
@@ -130,10 +131,15 @@ export function SubscriptionScreen({ route }: ScreenProps<'Subscription'>): Reac
   const now = useCurrentTime();
   const isSubscribed = useAppState((state) => selectIsSubscribed(state, now));
   const expiresAt = useAppState(selectEntitlement)?.expiresAt ?? null;
+  const navigation = useNavigation();
+  const reachedLimit = route.params?.reachedLimit;
+  // Once the limit is lifted, the user returns to the screen where it stopped them.
+  useEffect(() => {
+    if (isSubscribed && reachedLimit && navigation.isFocused()) navigation.goBack();
+  }, [isSubscribed, reachedLimit, navigation]);
+
   if (isSubscribed) return <ActivePlan expiresAt={expiresAt} />;
-  return (
-    <PlanOffer topic={route.params?.reachedLimit ?? 'offer'} hasExpired={expiresAt !== null} />
-  );
+  return <PlanOffer topic={reachedLimit ?? 'offer'} hasExpired={expiresAt !== null} />;
 }
 
 const styles = StyleSheet.create({

@@ -38,6 +38,15 @@ it("activates the plan bought at the store's price", async () => {
   expect(await screen.findByText('You have full access')).toBeOnTheScreen();
 });
 
+it('returns to the previous screen after subscribing at a limit', async () => {
+  const app = await openSubscription();
+  await app.navigate('Subscription', { reachedLimit: 'tactics' });
+
+  await pressButton(/^Subscribe/);
+
+  expect(app.getRouteName()).toBe('Library');
+});
+
 it('keeps the plan after an offline relaunch', async () => {
   const app = await openSubscription();
   await pressButton(/^Subscribe/);
