@@ -1,20 +1,26 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  useTheme as usePaperTheme,
   ThemeProvider as PaperThemeProvider,
   type MD3Theme,
 } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { FONT_FAMILIES, THEME_COLORS, type ThemeColors } from '../../constants/theme';
+import { FONT_FAMILIES, THEME_COLORS } from '../../constants/theme';
 import { useThemeName } from '../../hooks/useTheme';
 
-function createPaperTheme(baseTheme: MD3Theme, colors: ThemeColors): MD3Theme {
+function createPaperTheme(
+  baseTheme: MD3Theme,
+  themeName: keyof typeof THEME_COLORS,
+  isMotionReduced: boolean,
+): MD3Theme {
+  const colors = THEME_COLORS[themeName];
   const { surface } = colors;
   return {
     ...baseTheme,
+    dark: themeName === 'dark',
+    animation: { scale: isMotionReduced ? 0 : 1 },
     fonts: configureFonts({
       config: { fontFamily: FONT_FAMILIES.regular, fontWeight: '400', letterSpacing: 0 },
     }),
@@ -33,6 +39,8 @@ function createPaperTheme(baseTheme: MD3Theme, colors: ThemeColors): MD3Theme {
       onSurface: colors.textPrimary,
       surfaceVariant: colors.surfaceMuted,
       onSurfaceVariant: colors.textSecondary,
+      surfaceDisabled: colors.divider,
+      onSurfaceDisabled: colors.textSecondary,
       outline: colors.outline,
       outlineVariant: colors.divider,
       error: colors.dangerText,
@@ -49,13 +57,14 @@ function createPaperTheme(baseTheme: MD3Theme, colors: ThemeColors): MD3Theme {
   };
 }
 
-const PAPER_THEMES = {
-  light: createPaperTheme(MD3LightTheme, THEME_COLORS.light),
-  dark: createPaperTheme(MD3DarkTheme, THEME_COLORS.dark),
-};
-
 export function ThemeProvider({ children }: { readonly children: ReactNode }): ReactElement {
-  const theme = PAPER_THEMES[useThemeName()];
-  const animation = { scale: useReducedMotion() ? 0 : 1 };
-  return <PaperThemeProvider theme={{ ...theme, animation }}>{children}</PaperThemeProvider>;
+  // This is Paper's default theme. Importing it by name would bundle all of Paper.
+  const baseTheme = usePaperTheme();
+  const themeName = useThemeName();
+  const isMotionReduced = useReducedMotion();
+  const theme = useMemo(
+    () => createPaperTheme(baseTheme, themeName, isMotionReduced),
+    [baseTheme, themeName, isMotionReduced],
+  );
+  return <PaperThemeProvider theme={theme}>{children}</PaperThemeProvider>;
 }
