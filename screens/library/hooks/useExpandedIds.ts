@@ -1,5 +1,5 @@
 import { xor } from 'es-toolkit/array';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import type { AppState } from '../../../state/AppState';
@@ -22,13 +22,23 @@ function selectFolderPath(state: AppState, folderId: string | null): readonly st
   return selectOwnTree(state).nodesById.get(folderId ?? '')?.path ?? [];
 }
 
+function listRecentFolderIds(state: AppState): Set<string> {
+  const recentTactics = selectOwnTactics(state).slice(0, RECENT_TACTIC_COUNT);
+  return new Set(recentTactics.flatMap(({ folderId }) => selectFolderPath(state, folderId)));
+}
+
 export function useExpandedIds(): Expansion {
   const store = useAppStore();
-  const [expandedIds, setExpandedIds] = useState(() => {
-    const state = store.getState();
-    const recentTactics = selectOwnTactics(state).slice(0, RECENT_TACTIC_COUNT);
-    return new Set(recentTactics.flatMap(({ folderId }) => selectFolderPath(state, folderId)));
-  });
+  const [expandedIds, setExpandedIds] = useState(() => listRecentFolderIds(store.getState()));
+  // On a new phone the library is still empty when the screen opens.
+  useEffect(
+    () =>
+      store.subscribe((state, previous) => {
+        if (previous.sync.lastSyncedAt !== null || state.sync.lastSyncedAt === null) return;
+        setExpandedIds((ids) => (ids.size > 0 ? ids : listRecentFolderIds(state)));
+      }),
+    [store],
+  );
   const [scrollTarget, setScrollTarget] = useState<ScrollTarget | null>(null);
   const toggleExpanded = useCallback(
     (id: string) => setExpandedIds((ids) => new Set(xor([...ids], [id]))),
