@@ -1,6 +1,5 @@
-import getPort from 'get-port';
-
 import { LOOPBACK_HOST, PROJECT_ID, type EmulatorPorts } from './emulatorSettings';
+import { findFreePort } from './findFreePort';
 import { SetupError } from './SetupError';
 import { startEmulators, type EmulatorOptions } from './startEmulators';
 
@@ -12,12 +11,11 @@ function rejectOnExitSignal(): Promise<never> {
 }
 
 async function findFreePorts(): Promise<EmulatorPorts> {
-  const findPort = (): Promise<number> => getPort({ host: LOOPBACK_HOST });
   return {
-    auth: await findPort(),
-    firestore: await findPort(),
-    functions: await findPort(),
-    inbox: await findPort(),
+    auth: await findFreePort(),
+    firestore: await findFreePort(),
+    functions: await findFreePort(),
+    inbox: await findFreePort(),
   };
 }
 

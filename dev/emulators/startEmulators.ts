@@ -1,4 +1,3 @@
-import getPort from 'get-port';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
@@ -11,6 +10,7 @@ import which from 'which';
 
 import developmentConfig from '../../firebase.dev.json';
 import { getFunctionsUrl, LOOPBACK_HOST, PROJECT_ID, type EmulatorPorts } from './emulatorSettings';
+import { findFreePort } from './findFreePort';
 import { SetupError } from './SetupError';
 import { startMailInbox } from './startMailInbox';
 
@@ -48,7 +48,7 @@ async function writeRunConfig(
   const { firestore, functions, emulators } = developmentConfig;
   const getInternalAddress = async (): Promise<{ host: string; port: number }> => ({
     host: LOOPBACK_HOST,
-    port: await getPort({ host: LOOPBACK_HOST }),
+    port: await findFreePort(),
   });
   const config = {
     firestore: { rules: path.join(ROOT_DIRECTORY, firestore.rules) },
