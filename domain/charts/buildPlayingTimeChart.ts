@@ -1,3 +1,4 @@
+import { shortenText } from '../text/shortenText';
 import { createLabel, type Chart, type ChartShape } from './chart';
 
 export type PlayingTimeBar = {
@@ -11,13 +12,6 @@ const BAR_HEIGHT = 12;
 const NAME_WIDTH = 100;
 const VALUE_WIDTH = 46;
 const MAX_NAME_LENGTH = 13;
-
-function shortenName(name: string): string {
-  const characters = [...name];
-  return characters.length > MAX_NAME_LENGTH
-    ? `${characters.slice(0, MAX_NAME_LENGTH - 1).join('')}…`
-    : name;
-}
 
 /** One bar of minutes per player, and a dashed line at thresholdMinutes, which low bars fall short of. */
 export function buildPlayingTimeChart(
@@ -33,7 +27,7 @@ export function buildPlayingTimeChart(
     const centerY = (index + 0.5) * ROW_HEIGHT;
     const textColor = isLow ? 'accentText' : 'textPrimary';
     return [
-      createLabel(0, centerY + 4, shortenName(name), 'start', textColor),
+      createLabel(0, centerY + 4, shortenText(name, MAX_NAME_LENGTH), 'start', textColor),
       {
         kind: 'rect',
         x: NAME_WIDTH,
