@@ -9,9 +9,7 @@ import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
 import { BackHeader } from '../../components/ui/ScreenHeader';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useRunAction } from '../../hooks/useRunAction';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import type { Match } from '../../schemas/collections';
 import { notesSchema } from '../../schemas/primitives';
 import { savePlanNotes, type PlanPhase } from '../../state/matches/matchPlanActions';
@@ -29,26 +27,21 @@ function NotesForm({
   const { t } = useTranslation();
   const store = useAppStore();
   const navigation = useNavigation();
-  const runAction = useRunAction();
-  const { control, handleSubmit, formState } = useValidatedForm(notesFormSchema, {
+  const { form, createSubmitHandler, allowExit } = useRecordForm(notesFormSchema, {
     notes: match[`${phase}Notes`],
   });
-  const { isDirty } = formState;
-  const { allowExit } = useUnsavedChangesGuard(isDirty);
-  const saveNotes = handleSubmit(({ notes }) =>
-    runAction(() => {
-      if (isDirty) savePlanNotes(store, match, phase, notes.trim());
-      allowExit();
-      navigation.goBack();
-    }),
-  );
+  const saveNotes = createSubmitHandler((_values, { notes }) => {
+    if (notes !== undefined) savePlanNotes(store, match, phase, notes.trim());
+    allowExit();
+    navigation.goBack();
+  });
   return (
     <ScreenLayout
       header={<BackHeader title={t(`match.plan.${phase}.title`)} subtitle={match.opponent} />}
       footer={<Button label={t('common.actions.save')} onPress={saveNotes} />}
     >
       <FormTextField
-        control={control}
+        control={form.control}
         name="notes"
         label={t('match.plan.notes')}
         placeholder={t(`match.plan.${phase}.prompt`)}

@@ -10,6 +10,7 @@ import { BackHeader } from '../../components/ui/ScreenHeader';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { getFullName } from '../../domain/teams/playerNames';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import type { Contact, Player } from '../../schemas/collections';
 import { contactFormSchema, type ContactValues } from '../../schemas/teamForms';
 import { updateRecord } from '../../state/records/writeRecords';
@@ -17,7 +18,6 @@ import { createContact } from '../../state/teams/contactActions';
 import { selectManagedPlayer } from '../../state/teams/playerSelectors';
 import { SuggestionChips } from './components/SuggestionChips';
 import { useDeleteWithUndo } from './hooks/useDeleteWithUndo';
-import { useRecordForm } from './hooks/useRecordForm';
 
 const NEW_CONTACT: ContactValues = { name: '', relation: '', email: null, phone: null };
 const RELATIONS = ['mother', 'father', 'parent', 'player'] as const;

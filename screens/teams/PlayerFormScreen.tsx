@@ -14,6 +14,7 @@ import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { showToast } from '../../components/ui/ToastOutlet';
 import { getFullName } from '../../domain/teams/playerNames';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useToday } from '../../hooks/useToday';
 import type { Team } from '../../schemas/collections';
 import { createPlayerFormSchema, type PlayerValues } from '../../schemas/teamForms';
@@ -21,7 +22,6 @@ import { createPlayer, updatePlayer } from '../../state/teams/playerActions';
 import { selectManagedTeam, selectPlayerProfiles } from '../../state/teams/playerSelectors';
 import { selectRoster } from '../../state/teams/teamSelectors';
 import { SuggestionChips } from './components/SuggestionChips';
-import { useRecordForm } from './hooks/useRecordForm';
 
 const NEW_PLAYER: PlayerValues = {
   firstName: '',

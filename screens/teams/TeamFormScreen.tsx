@@ -16,13 +16,13 @@ import { BackHeader } from '../../components/ui/ScreenHeader';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { PITCH_COLORS } from '../../constants/theme';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import type { Team } from '../../schemas/collections';
 import { teamFormSchema, type TeamValues } from '../../schemas/teamForms';
 import { updateRecord } from '../../state/records/writeRecords';
 import { selectManagedTeam } from '../../state/teams/playerSelectors';
 import { createTeam } from '../../state/teams/teamActions';
 import { KitShirt } from './components/KitShirt';
-import { useRecordForm } from './hooks/useRecordForm';
 
 const NEW_TEAM: TeamValues = {
   name: '',

@@ -14,6 +14,7 @@ import { ScreenLayout } from '../../../components/ui/ScreenLayout';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { getFullName } from '../../../domain/teams/playerNames';
 import { useAppState, useAppStore } from '../../../hooks/useAppStore';
+import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useToday } from '../../../hooks/useToday';
 import type { Player, PlayerReport } from '../../../schemas/collections';
 import { reportFormSchema, type ReportValues } from '../../../schemas/teamForms';
@@ -21,7 +22,6 @@ import { REPORT_TYPES } from '../../../schemas/teams';
 import { updateRecord } from '../../../state/records/writeRecords';
 import { createReport } from '../../../state/teams/reportActions';
 import { useDeleteWithUndo } from '../hooks/useDeleteWithUndo';
-import { useRecordForm } from '../hooks/useRecordForm';
 import { EvaluationField } from './EvaluationField';
 
 type ReportEditorProps = { readonly player: Player; readonly report: PlayerReport | undefined };

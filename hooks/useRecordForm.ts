@@ -2,9 +2,9 @@ import { pickBy } from 'es-toolkit/object';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { useRunAction } from '../../../hooks/useRunAction';
-import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
-import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import { useRunAction } from './useRunAction';
+import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
+import { useValidatedForm } from './useValidatedForm';
 
 /**
  * `changes` holds only the fields that the user edited. Saving it, and not `values`, keeps a
